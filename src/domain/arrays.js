@@ -1,0 +1,34 @@
+import { compareKeys } from './text/search';
+
+/** Returns a copy of `items` in ascending order of `getKey(item)`, which runs once per item. */
+export function sortByKey(items, getKey) {
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => compareKeys(first.key, second.key))
+    .map(({ item }) => item);
+}
+
+/** Returns a Map from each `getKey(item)` to its items, in the order of `items`. */
+export function groupByKey(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+export function splitIntoChunks(items, chunkSize) {
+  const chunkCount = Math.ceil(items.length / chunkSize);
+  return Array.from({ length: chunkCount }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+/** Returns `items` without `item` if it is present, and with it appended otherwise. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -1,0 +1,41 @@
+import { buildSearchText, foldText, toSearchKey, toSortKey } from '../text/search';
+
+export const EMPTY_HORSE_FILTERS = { sex: null, status: null, tag: null };
+
+/** Precomputes what sorting, searching and filtering need from `horse`. */
+export function buildHorseEntry(horse) {
+  const sortKey = toSortKey(horse.name);
+  return {
+    horse,
+    sortKey,
+    initial: /^[a-z]/.test(sortKey) ? sortKey[0].toUpperCase() : '#',
+    tagKeys: horse.tags.map(foldText),
+    searchText: buildSearchText([
+      horse.name,
+      horse.microchip,
+      horse.sireName,
+      horse.damName,
+      horse.damsireName,
+      ...horse.registrationNumbers.map(({ number }) => number),
+      ...horse.tags,
+    ]),
+  };
+}
+
+export function searchHorseEntries(entries, query) {
+  const queryKey = toSearchKey(query);
+  return queryKey === '' ? entries : entries.filter((entry) => entry.searchText.includes(queryKey));
+}
+
+export function filterHorseEntries(entries, { sex, status, tag }) {
+  if (!sex && !status && !tag) {
+    return entries;
+  }
+  const tagKey = tag && foldText(tag);
+  return entries.filter(
+    ({ horse, tagKeys }) =>
+      (!sex || horse.sex === sex) &&
+      (!status || horse.status === status) &&
+      (!tag || tagKeys.includes(tagKey)),
+  );
+}

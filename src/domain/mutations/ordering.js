@@ -1,0 +1,40 @@
+import { getIntendedRecord } from '../records/changes';
+
+const recordIdsByMutation = new WeakMap();
+
+/** By convention a field whose name ends in "Id" or "Ids" refers to other records. */
+function listReferencedIds(change) {
+  return Object.entries(getIntendedRecord(change))
+    .filter(([field, value]) => /Ids?$/.test(field) && value !== null)
+    .flatMap(([, value]) => value);
+}
+
+function getRecordIds(mutation) {
+  if (!recordIdsByMutation.has(mutation)) {
+    recordIdsByMutation.set(mutation, {
+      writtenIds: mutation.changes.map(({ id }) => id),
+      referencedIds: mutation.changes.flatMap(listReferencedIds),
+    });
+  }
+  return recordIdsByMutation.get(mutation);
+}
+
+/**
+ * Yields the `mutations` that wait for no earlier one. Two mutations keep their order when one writes
+ * a record that the other writes or refers to.
+ */
+export function* iterateUnblockedMutations(mutations) {
+  const earlierWrittenIds = new Set();
+  const earlierReferencedIds = new Set();
+  for (const mutation of mutations) {
+    const { writtenIds, referencedIds } = getRecordIds(mutation);
+    const isBlocked =
+      writtenIds.some((id) => earlierWrittenIds.has(id) || earlierReferencedIds.has(id)) ||
+      referencedIds.some((id) => earlierWrittenIds.has(id));
+    if (!isBlocked) {
+      yield mutation;
+    }
+    writtenIds.forEach((id) => earlierWrittenIds.add(id));
+    referencedIds.forEach((id) => earlierReferencedIds.add(id));
+  }
+}

@@ -1,0 +1,7 @@
+export function buildMembershipsQuery({ userId }) {
+  return { path: 'members', isCollectionGroup: true, filters: [['userId', '==', userId]] };
+}
+
+export function buildOwnedStablesQuery({ userId }) {
+  return { path: 'stables', filters: [['ownerId', '==', userId]] };
+}

@@ -1,0 +1,54 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { createStateStorage, PERSISTED_SLICE_NAMES } from './persistence/stateStorage';
+import { FORMAT_VERSION } from './persistence/valueStorage';
+import { reduceRoot } from './rootReducer';
+import { reportStorageResult, reportUnreadableQueue } from './slices/runtime';
+
+/**
+ * Returns the Redux store, with its `persistor`. Thunks receive `services`, plus `stateStorage` and
+ * `flushState`, as their third argument.
+ */
+export function createStore(services) {
+  const stateStorage = createStateStorage({
+    storage: services.storage,
+    createId: services.createId,
+    onWriteResult(isSuccessful) {
+      if (isSuccessful !== store.getState().runtime.isStorageWritable) {
+        store.dispatch(reportStorageResult(isSuccessful));
+      }
+    },
+    onUnreadableQueue: () => store.dispatch(reportUnreadableQueue()),
+  });
+  const persistConfig = {
+    key: 'root',
+    version: FORMAT_VERSION,
+    storage: stateStorage,
+    whitelist: PERSISTED_SLICE_NAMES,
+    serialize: false,
+    deserialize: false,
+    // After a timeout redux-persist would overwrite slow storage with the initial state.
+    timeout: 0,
+  };
+  const flushState = () => store.persistor.flush();
+
+  // redux-persist writes on a timer, which Android suspends in the background. An edit cannot wait for it.
+  const queueListener = createListenerMiddleware();
+  queueListener.startListening({
+    predicate: (_action, state, previousState) => state.mutationQueue !== previousState.mutationQueue,
+    effect: flushState,
+  });
+
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, reduceRoot),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { ...services, stateStorage, flushState } },
+        // Both checks traverse the whole cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(queueListener.middleware),
+  });
+  store.persistor = persistStore(store);
+  return store;
+}

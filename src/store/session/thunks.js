@@ -1,0 +1,54 @@
+import { getStablesPrefix, getUserPrefix } from '../persistence/storageKeys';
+import { endSession, startSession } from '../slices/session';
+import { selectUser, selectUserId } from './selectors';
+
+/** Returns the User document of `authUser`, and creates it on their first sign-in. */
+function ensureProfile(database, authUser) {
+  return database.runTransaction(async (transaction) => {
+    const path = `users/${authUser.id}`;
+    const storedProfile = await transaction.getDocument(path);
+    if (storedProfile) {
+      return storedProfile;
+    }
+    const { id, displayName, email } = authUser;
+    const profile = { authSubject: id, displayName, email };
+    transaction.setDocument(path, profile, { serverTimeFields: ['createdAt'] });
+    return profile;
+  });
+}
+
+/** Opens the app for `authUser`, who has just signed in, with any queue that they left on this phone. */
+export function openSession(authUser) {
+  return async (dispatch, _getState, { database, stateStorage }) => {
+    const { displayName } = await ensureProfile(database, authUser);
+    const userSlices = await stateStorage.readUserSlices(authUser.id);
+    dispatch(startSession({ user: { ...authUser, displayName }, userSlices }));
+  };
+}
+
+export function signIn(credentials) {
+  return async (dispatch, _getState, { auth }) => dispatch(openSession(await auth.signIn(credentials)));
+}
+
+export function signUp(account) {
+  return async (dispatch, _getState, { auth }) => dispatch(openSession(await auth.signUp(account)));
+}
+
+/** Signs out and removes all of the user's data from the phone, including unsent edits. */
+export function signOut() {
+  return async (dispatch, getState, { auth, stateStorage, flushState }) => {
+    const userId = selectUserId(getState());
+    dispatch(endSession({ expiredEmail: null }));
+    await Promise.all([stateStorage.removePrefix(getUserPrefix(userId)), flushState(), auth.signOut()]);
+  };
+}
+
+/** Ends a session that Firebase Auth no longer accepts. The cache is removed and the queue is kept. */
+export function expireSession() {
+  return async (dispatch, getState, { stateStorage, flushState }) => {
+    const { id, email } = selectUser(getState());
+    flushState();
+    dispatch(endSession({ expiredEmail: email }));
+    await stateStorage.removePrefix(getStablesPrefix(id));
+  };
+}

@@ -1,0 +1,57 @@
+import isEqual from 'fast-deep-equal';
+import { describeAccessLoss } from '../../domain/stables/accessChanges';
+import { getCachePrefix } from '../persistence/storageKeys';
+import { selectMemberships, selectStableId, selectStables, selectUserId } from '../session/selectors';
+import { setNewStableName } from '../slices/runtime';
+import { setAccessNotice, setMemberships, switchStable } from '../slices/session';
+import { clearViewState } from '../slices/viewState';
+
+export function createStable({ name, timeZone }) {
+  return async (dispatch, _getState, { callFunction }) => {
+    // The listeners can open the new stable before the function has returned its id.
+    dispatch(setNewStableName(name));
+    const { stableId } = await callFunction('createStable', { name, timeZone });
+    dispatch(switchStable(stableId));
+  };
+}
+
+/** An unchanged membership keeps its identity, because a new one restarts the stable's listeners. */
+function indexActiveMemberships(memberDocuments, previousMemberships) {
+  const entries = memberDocuments
+    .filter(({ status }) => status === 'active')
+    .map(({ stableId, userId, role, sharedHorseIds }) => {
+      const membership = { stableId, userId, role, sharedHorseIds };
+      const previousMembership = previousMemberships[stableId];
+      return [stableId, isEqual(membership, previousMembership) ? previousMembership : membership];
+    });
+  return Object.fromEntries(entries);
+}
+
+/** Stores the user's `memberDocuments`, explains any lost access, and purges the stables that they left. */
+export function receiveMemberships(memberDocuments) {
+  return async (dispatch, getState, { stateStorage }) => {
+    const state = getState();
+    const previousMemberships = selectMemberships(state) ?? {};
+    const memberships = indexActiveMemberships(memberDocuments, previousMemberships);
+    if (isEqual(memberships, selectMemberships(state))) {
+      return;
+    }
+    dispatch(setMemberships(memberships));
+
+    for (const [stableId, previousMembership] of Object.entries(previousMemberships)) {
+      const membership = memberships[stableId];
+      const stableName = selectStables(state)[stableId]?.name ?? 'that stable';
+      const notice = describeAccessLoss({ previousMembership, membership, stableName });
+      if (notice) {
+        dispatch(setAccessNotice(notice));
+      }
+      if (!membership) {
+        dispatch(clearViewState(stableId));
+      }
+      // The cache of the open stable is in the store, where `restrictCache` prunes it.
+      if (notice && stableId !== selectStableId(getState())) {
+        await stateStorage.removePrefix(getCachePrefix({ userId: selectUserId(state), stableId }));
+      }
+    }
+  };
+}
