@@ -1,0 +1,65 @@
+import { ActivityIndicator } from 'react-native';
+import { createStyles, useTheme } from '../../theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const COLOR_BY_VARIANT = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  tonal: 'primary',
+  plain: 'primary',
+  danger: 'danger',
+};
+
+/** `variant` is "primary", "secondary", "tonal", "plain" or "danger". `isCompact` makes a pill for rows. */
+export function Button({
+  title,
+  icon,
+  variant = 'primary',
+  isCompact,
+  isLoading,
+  isDisabled,
+  label = title,
+  style,
+  onPress,
+}) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = COLOR_BY_VARIANT[variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+    >
+      {isLoading && <ActivityIndicator size="small" color={colors[color]} />}
+      {icon && !isLoading && <Icon name={icon} color={color} />}
+      <Text variant={isCompact ? 'label' : 'button'} color={color} align="center" style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  button: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  compact: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, borderRadius: radii.full },
+  title: { flexShrink: 1 },
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  tonal: { backgroundColor: colors.primaryMuted },
+  plain: { paddingHorizontal: 0 },
+  danger: { backgroundColor: colors.dangerMuted },
+}));

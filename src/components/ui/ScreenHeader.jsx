@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { createStyles } from '../../theme/theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+/** The large title of a screen, with its buttons as `children`. */
+export function ScreenHeader({ title, subtitle, children }) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.header}>
+      <Column isFlexible>
+        <Text variant="largeTitle" role="heading" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+export function BackButton() {
+  const navigation = useNavigation();
+  return <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+/** The top bar of a pushed screen: Back or `leading`, an optional centred title, and buttons as `children`. */
+export function NavigationBar({
+  title,
+  subtitle,
+  titleVariant = 'button',
+  leading = <BackButton />,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <Row gap="sm" style={styles.bar}>
+      <Row style={styles.side}>{leading}</Row>
+      <Column align="center" style={styles.title}>
+        {Boolean(title) && (
+          <Text variant={titleVariant} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        )}
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <Row gap="md" justify="flex-end" style={styles.side}>
+        {children}
+      </Row>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  bar: { minHeight: 60, paddingHorizontal: spacing.lg },
+  side: { flexGrow: 1, minWidth: 56 },
+  title: { flexShrink: 1 },
+}));

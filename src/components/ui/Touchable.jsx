@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A Pressable with a role and visible pressed and disabled states. `onPress` receives no event. */
+export function Touchable({ role = 'button', label, isDisabled, onPress, style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress && (() => onPress())}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });
