@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
+import { useIsTablet } from '../hooks/useIsTablet';
+import { HorsesScreen } from '../screens/horses/list/HorsesScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import { selectIsNewStable, selectMembership } from '../store/session/selectors';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+// A tab without an `icon` shows the logo.
+const TABS = [
+  { name: 'Today', component: TodayScreen, icon: 'home-variant' },
+  { name: 'Horses', component: HorsesScreen },
+];
+
+export function MainTabs() {
+  const isTablet = useIsTablet();
+  const membership = useSelector(selectMembership);
+  const isNewStable = useSelector(selectIsNewStable);
+  const tabs = TABS.filter(({ isAllowed }) => !isAllowed || isAllowed(membership));
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={isNewStable ? 'Horses' : 'Today'}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} tabs={tabs} isRail={isTablet} />}
+      screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+    >
+      {tabs.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,47 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { AccessNoticeDialog } from '../components/sync/AccessNoticeDialog';
+import { selectMembership, selectSessionStatus } from '../store/session/selectors';
+import { useTheme } from '../theme/theme';
+import { ROUTES_BY_SESSION_STATUS } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+function useNavigationTheme() {
+  const { colors, colorScheme } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...colors, card: colors.surface, notification: colors.danger },
+    }),
+    [colors, colorScheme],
+  );
+}
+
+export function RootNavigator() {
+  const sessionStatus = useSelector(selectSessionStatus);
+  const membership = useSelector(selectMembership);
+  const routes = ROUTES_BY_SESSION_STATUS[sessionStatus].filter(
+    ({ isAllowed }) => !isAllowed || isAllowed(membership),
+  );
+
+  // The key discards the screens of the previous status or stable.
+  return (
+    <NavigationContainer key={`${sessionStatus}/${membership?.stableId}`} theme={useNavigationTheme()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, component, isModal }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={isModal ? { presentation: 'fullScreenModal' } : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+      <AccessNoticeDialog />
+    </NavigationContainer>
+  );
+}
