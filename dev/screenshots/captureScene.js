@@ -1,0 +1,56 @@
+import { getStorageState, openApp, removeCache, VIEWPORTS } from './appSession';
+
+const SETTLE_DELAY_MS = 450;
+
+const VARIANTS = [
+  { suffix: 'light', colorScheme: 'light', viewport: VIEWPORTS.phone },
+  { suffix: 'dark', colorScheme: 'dark', viewport: VIEWPORTS.phone },
+];
+const MAIN_STATE_VARIANTS = [
+  ...VARIANTS,
+  { suffix: 'small', colorScheme: 'light', viewport: VIEWPORTS.small },
+  { suffix: 'tablet', colorScheme: 'light', viewport: VIEWPORTS.tablet },
+];
+
+async function openScene({ browser, demo, scene }) {
+  const { getAccount = ({ accounts }) => accounts.manager, isFirstLoad } = scene;
+  const account = await getAccount(demo);
+  const storageState = account ? await getStorageState(browser, account) : undefined;
+  return isFirstLoad
+    ? openApp(browser, { storageState: removeCache(storageState), isFirestoreStalled: true })
+    : openApp(browser, { storageState });
+}
+
+async function printPageErrors(page, sceneName) {
+  const consoleErrors = (await page.consoleMessages())
+    .filter((message) => message.type() === 'error')
+    .map((message) => message.text());
+  const messages = [...(await page.pageErrors()).map(String), ...consoleErrors];
+  // Offline and invalid-input scenes make requests fail on purpose.
+  for (const message of new Set(messages.filter((text) => !text.startsWith('Failed to load resource')))) {
+    console.error(`Scene ${sceneName} logged: ${message.slice(0, 500)}`);
+  }
+}
+
+/** Plays `scene` and returns the paths of its screenshots. */
+export async function captureScene({ browser, demo, scene }) {
+  const app = await openScene({ browser, demo, scene });
+  const imagePaths = [];
+  try {
+    await scene.play(app, demo);
+    for (const { suffix, colorScheme, viewport } of scene.isMainState ? MAIN_STATE_VARIANTS : VARIANTS) {
+      await app.page.emulateMedia({ colorScheme });
+      await app.setViewport(viewport);
+      await app.page.waitForTimeout(SETTLE_DELAY_MS);
+      imagePaths.push(`screenshots/${scene.name}.${suffix}.png`);
+      await app.page.screenshot({ path: imagePaths.at(-1) });
+    }
+    return imagePaths;
+  } catch (error) {
+    await app.page.screenshot({ path: `screenshots/${scene.name}.failed.png` });
+    throw error;
+  } finally {
+    await printPageErrors(app.page, scene.name);
+    await app.page.context().close();
+  }
+}

@@ -1,0 +1,37 @@
+import { toCalendarDate } from '../../src/domain/time/calendar';
+import { seedMember, seedStable } from './emulatorAdmin';
+import { seedHorses } from './horses';
+
+const TIME_ZONE = 'Europe/London';
+
+/**
+ * Seeds the demo stable, with logins at `emailDomain` and dates relative to today.
+ * Returns `demo`, which each area's seed also receives: `{ stableId, timeZone, today, emailDomain, accounts }`.
+ */
+export async function seedDemoStable({ emailDomain }) {
+  const { stableId, manager } = await seedStable({
+    timeZone: TIME_ZONE,
+    managerEmail: `anna@${emailDomain}`,
+  });
+  const accounts = {
+    manager,
+    rider: await seedMember(stableId, { displayName: 'Tove Strand', email: `tove@${emailDomain}` }),
+    stableHand: await seedMember(stableId, { displayName: 'Tom Mercer', email: `tom@${emailDomain}` }),
+    vet: await seedMember(stableId, {
+      displayName: 'Dr Okafor',
+      email: `okafor@${emailDomain}`,
+      role: 'limited',
+      sharedHorseIds: ['bella', 'ember'],
+    }),
+  };
+  const demo = {
+    stableId,
+    timeZone: TIME_ZONE,
+    today: toCalendarDate(Date.now(), TIME_ZONE),
+    emailDomain,
+    accounts,
+  };
+
+  await seedHorses(demo);
+  return demo;
+}

@@ -1,0 +1,51 @@
+import { deleteApp, setLogLevel } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import backendConfig from '../../dev/backendConfig.json';
+import { createEmulatorClients } from '../../dev/emulatorClients';
+import { createRandomId } from '../../dev/seed/buildRecord';
+import { createFirebaseServices } from '../../src/services/firebase';
+import { createDeviceServices } from './fakes/deviceServices';
+import { addCleanup } from './setup/cleanup';
+import { startTcpProxy } from './tcpProxy';
+
+const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
+
+// The SDK logs each cut connection and each denial, which the tests cause on purpose.
+setLogLevel('silent');
+
+/**
+ * Returns a phone, `{ services, setOnline }`, whose real Firebase adapters reach the emulators through
+ * proxies. `setOnline(false)` cuts its connections.
+ */
+export async function createEmulatorDevice() {
+  const proxies = await Promise.all(EMULATOR_NAMES.map((name) => startTcpProxy(backendConfig.ports[name])));
+  const ports = Object.fromEntries(EMULATOR_NAMES.map((name, index) => [name, proxies[index].port]));
+  const clients = createEmulatorClients({
+    host: '127.0.0.1',
+    ports,
+    persistence: inMemoryPersistence,
+    appName: createRandomId(),
+  });
+  const firebaseServices = createFirebaseServices(clients);
+  const services = { ...createDeviceServices(firebaseServices), ...firebaseServices };
+
+  addCleanup(async () => {
+    await deleteApp(clients.app);
+    proxies.forEach((proxy) => proxy.stopProxy());
+  });
+
+  return {
+    services,
+    async setOnline(isOnline) {
+      proxies.forEach((proxy) => proxy.setConnected(isOnline));
+      services.network.setValue(isOnline);
+    },
+  };
+}
+
+/** Returns the `services` of a phone on which `account` is signed in, for calling functions directly. */
+export async function signInToEmulator(account) {
+  const { services } = await createEmulatorDevice();
+  await services.auth.signIn(account);
+  return services;
+}

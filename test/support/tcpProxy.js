@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+
+const LOOPBACK_HOST = '127.0.0.1';
+
+/** Starts a loopback proxy to `targetPort`. `setConnected(false)` cuts its connections and refuses new ones. */
+export async function startTcpProxy(targetPort) {
+  const sockets = new Set();
+  let isConnected = true;
+
+  function pipeSocket(source, destination) {
+    sockets.add(source);
+    source.on('error', () => destination.destroy());
+    source.on('close', () => sockets.delete(source));
+    source.setNoDelay().pipe(destination);
+  }
+
+  const server = createServer((clientSocket) => {
+    if (!isConnected) {
+      clientSocket.destroy();
+      return;
+    }
+    const targetSocket = connect(targetPort, LOOPBACK_HOST);
+    pipeSocket(clientSocket, targetSocket);
+    pipeSocket(targetSocket, clientSocket);
+  });
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
+
+  function setConnected(nextIsConnected) {
+    isConnected = nextIsConnected;
+    if (!isConnected) {
+      sockets.forEach((socket) => socket.destroy());
+    }
+  }
+
+  function stopProxy() {
+    setConnected(false);
+    server.close();
+  }
+
+  return { port: server.address().port, setConnected, stopProxy };
+}
