@@ -5,9 +5,15 @@ import { App } from './src/App';
 import { createAuthPersistence } from './src/services/authPersistence';
 import { createId } from './src/services/createId';
 import { DatePicker } from './src/services/DatePicker';
+import { deviceContacts } from './src/services/deviceContacts';
 import { createFirebaseClients, createFirebaseServices } from './src/services/firebase';
 import { validateFirebaseConfig } from './src/services/firebaseConfig';
+import { mediaFiles } from './src/services/mediaFiles';
+import { mediaPicker } from './src/services/mediaPicker';
+import { createMediaStore } from './src/services/mediaStore';
 import { network } from './src/services/network';
+import { createPush } from './src/services/push';
+import { createSocialSignIn } from './src/services/socialSignIn';
 
 const config = validateFirebaseConfig({
   apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
@@ -24,6 +30,16 @@ const services = {
   network,
   createId,
   DatePicker,
+  mediaFiles,
+  mediaPicker,
+  mediaStore: createMediaStore({ callFunction: firebaseServices.callFunction, mediaFiles }),
+  deviceContacts,
+  push: createPush(),
+  socialSignIn: createSocialSignIn({
+    googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    googleAndroidClientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+    appleClientId: process.env.EXPO_PUBLIC_APPLE_CLIENT_ID,
+  }),
 };
 
 registerRootComponent(() => <App services={services} />);

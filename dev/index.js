@@ -6,6 +6,9 @@ import { App } from '../src/App';
 import { createId } from '../src/services/createId';
 import { createFirebaseServices } from '../src/services/firebase';
 import { createEmulatorClients } from './emulatorClients';
+import { createFakeMediaStore } from './fakes/mediaStore';
+import { createFakePush } from './fakes/push';
+import { createFakeSocialSignIn } from './fakes/socialSignIn';
 
 // Some native modules throw when a browser imports them, so only one of the two files is evaluated.
 const { authPersistence, platformServices } =
@@ -21,6 +24,9 @@ const services = {
   ...platformServices,
   storage: AsyncStorage,
   createId,
+  mediaStore: createFakeMediaStore({ ...firebaseServices, ...platformServices }),
+  push: createFakePush(),
+  socialSignIn: createFakeSocialSignIn(),
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,5 +1,8 @@
 import { createAuthPersistence } from '../src/services/authPersistence';
 import { DatePicker } from '../src/services/DatePicker';
+import { deviceContacts } from '../src/services/deviceContacts';
+import { mediaFiles } from '../src/services/mediaFiles';
+import { mediaPicker } from '../src/services/mediaPicker';
 import { network } from '../src/services/network';
 
 export const authPersistence = createAuthPersistence();
@@ -7,4 +10,7 @@ export const authPersistence = createAuthPersistence();
 export const platformServices = {
   network,
   DatePicker,
+  mediaFiles,
+  mediaPicker,
+  deviceContacts,
 };

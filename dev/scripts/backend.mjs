@@ -3,11 +3,13 @@ import { createInterface } from 'node:readline';
 import { context as createBuildContext } from 'esbuild';
 import { BUNDLE_OPTIONS, functionsPackage } from '../../functions/bundleOptions.mjs';
 import { startMailSink } from '../servers/mailSink.mjs';
+import { startMediaServer } from '../servers/mediaServer.mjs';
 import { isPortOpen, ports, projectId, requireExecutable, startProcess, stopProcess } from './processes.mjs';
 
 const FUNCTIONS_DIRECTORY = 'dev/.build/functions';
 const LOG_PATH = 'dev/.build/emulators.log';
 const LOOPBACK_HOST = '127.0.0.1';
+const ALL_INTERFACES_HOST = '0.0.0.0';
 
 async function watchFunctionsBundle() {
   mkdirSync(FUNCTIONS_DIRECTORY, { recursive: true });
@@ -32,7 +34,7 @@ function writeConfigForHost(host) {
   }
   writeFileSync(
     'firebase.lan.json',
-    readFileSync('firebase.dev.json', 'utf8').replaceAll(LOOPBACK_HOST, '0.0.0.0'),
+    readFileSync('firebase.dev.json', 'utf8').replaceAll(LOOPBACK_HOST, ALL_INTERFACES_HOST),
   );
   return 'firebase.lan.json';
 }
@@ -56,6 +58,9 @@ export async function startBackend({ addCleanup, host = LOOPBACK_HOST, onMail })
 
   addCleanup(await watchFunctionsBundle());
   addCleanup(await startMailSink({ port: ports.smtp, onMail }));
+  addCleanup(
+    await startMediaServer({ port: ports.media, host: host === LOOPBACK_HOST ? host : ALL_INTERFACES_HOST }),
+  );
 
   const emulators = startProcess(
     'firebase',

@@ -1,12 +1,19 @@
 import { toCalendarDate } from '../../src/domain/time/calendar';
+import { seedBreeding } from './breeding';
+import { seedChat } from './chat';
+import { seedContacts } from './contacts';
 import { seedMember, seedStable } from './emulatorAdmin';
 import { seedHorses } from './horses';
+import { seedNutrition } from './nutrition';
+import { seedSales } from './sales';
+import { seedTasks } from './tasks';
+import { seedTeam } from './team';
 
 const TIME_ZONE = 'Europe/London';
 
 /**
  * Seeds the demo stable, with logins at `emailDomain` and dates relative to today.
- * Returns `demo`, which each area's seed also receives: `{ stableId, timeZone, today, emailDomain, accounts }`.
+ * Returns `{ stableId, timeZone, today, emailDomain, accounts, salesPageUrl }`.
  */
 export async function seedDemoStable({ emailDomain }) {
   const { stableId, manager } = await seedStable({
@@ -33,5 +40,11 @@ export async function seedDemoStable({ emailDomain }) {
   };
 
   await seedHorses(demo);
-  return demo;
+  await seedTeam(demo);
+  await seedTasks(demo);
+  await seedNutrition(demo);
+  await seedBreeding(demo);
+  await seedChat(demo);
+  await seedContacts(demo);
+  return { ...demo, salesPageUrl: await seedSales(demo) };
 }

@@ -1,8 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
+import { isStaff } from '../domain/team/roles';
 import { useIsTablet } from '../hooks/useIsTablet';
+import { ChatListScreen } from '../screens/chat/ChatListScreen';
 import { HorsesScreen } from '../screens/horses/list/HorsesScreen';
+import { NutritionBoardScreen } from '../screens/nutrition/NutritionBoardScreen';
+import { TaskBoardScreen } from '../screens/tasks/TaskBoardScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { selectUnreadChannelCount } from '../store/chat/selectors';
 import { selectIsNewStable, selectMembership } from '../store/session/selectors';
 import { TabBar } from './TabBar';
 
@@ -12,6 +17,14 @@ const Tabs = createBottomTabNavigator();
 const TABS = [
   { name: 'Today', component: TodayScreen, icon: 'home-variant' },
   { name: 'Horses', component: HorsesScreen },
+  { name: 'Tasks', component: TaskBoardScreen, icon: 'checkbox-marked-circle-outline' },
+  { name: 'Feed', component: NutritionBoardScreen, icon: 'barley', isAllowed: isStaff },
+  {
+    name: 'Chat',
+    component: ChatListScreen,
+    icon: 'chat-outline',
+    selectBadgeCount: selectUnreadChannelCount,
+  },
 ];
 
 export function MainTabs() {

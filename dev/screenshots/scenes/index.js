@@ -1,6 +1,15 @@
 import { ACCOUNT_SCENES } from './accounts';
+import { BREEDING_SCENES } from './breeding';
+import { CHAT_SCENES } from './chat';
+import { CONTACT_SCENES } from './contacts';
 import { HORSE_SCENES } from './horses';
+import { NUTRITION_SCENES } from './nutrition';
+import { SALES_SCENES } from './sales';
+import { SPREADSHEET_SCENES } from './spreadsheets';
 import { SYNC_SCENES } from './sync';
+import { TASK_SCENES } from './tasks';
+import { TEAM_SCENES } from './team';
+import { TODAY_SCENES } from './today';
 
 /**
  * A scene is one screen in one state:
@@ -10,4 +19,17 @@ import { SYNC_SCENES } from './sync';
  * - `isMainState`: also capture it at 320 points and on a tablet.
  * - `isFirstLoad`: start with an empty cache and a server that does not answer.
  */
-export const SCENES = [...ACCOUNT_SCENES, ...HORSE_SCENES, ...SYNC_SCENES];
+export const SCENES = [
+  ...ACCOUNT_SCENES,
+  ...BREEDING_SCENES,
+  ...CHAT_SCENES,
+  ...CONTACT_SCENES,
+  ...HORSE_SCENES,
+  ...NUTRITION_SCENES,
+  ...SALES_SCENES,
+  ...SPREADSHEET_SCENES,
+  ...SYNC_SCENES,
+  ...TASK_SCENES,
+  ...TEAM_SCENES,
+  ...TODAY_SCENES,
+];

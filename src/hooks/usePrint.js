@@ -1,0 +1,3 @@
+export function usePrint() {
+  return { printHorseProfile() {}, printStallCard() {}, printFeedChart() {} };
+}

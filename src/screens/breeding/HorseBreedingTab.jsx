@@ -1,0 +1,3 @@
+export function HorseBreedingTab() {
+  return null;
+}

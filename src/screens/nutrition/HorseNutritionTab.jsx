@@ -1,0 +1,3 @@
+export function HorseNutritionTab() {
+  return null;
+}

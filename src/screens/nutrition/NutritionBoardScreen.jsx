@@ -1,0 +1,3 @@
+export function NutritionBoardScreen() {
+  return null;
+}
