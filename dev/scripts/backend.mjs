@@ -52,7 +52,7 @@ function waitForEmulators(emulators) {
 }
 
 /** Starts the emulators and the local servers, reachable at `host`. Each stop function goes to `addCleanup`. */
-export async function startBackend({ addCleanup, host = LOOPBACK_HOST, onMail }) {
+export async function startBackend({ addCleanup, host = LOOPBACK_HOST, onMail, onAuthLink }) {
   requireExecutable(['java'], 'Install Java 17 or later.');
   requireExecutable(['firebase'], 'Install it with: npm install --global firebase-tools@14');
 
@@ -78,6 +78,11 @@ export async function startBackend({ addCleanup, host = LOOPBACK_HOST, onMail })
   );
   addCleanup(() => stopProcess(emulators));
   emulators.stdout.pipe(createWriteStream(LOG_PATH));
+  // The Auth emulator logs verification and password reset links in place of sending mail.
+  createInterface({ input: emulators.stdout }).on(
+    'line',
+    (line) => line.includes('follow this link') && onAuthLink?.(line),
+  );
   await waitForEmulators(emulators);
 }
 

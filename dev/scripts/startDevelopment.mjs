@@ -26,7 +26,7 @@ await runScript(async (addCleanup) => {
   const lanHost = values.lan ? getLanHost() : undefined;
 
   console.log('Starting the emulators…');
-  await startBackend({ addCleanup, host: lanHost, onMail: printMail });
+  await startBackend({ addCleanup, host: lanHost, onMail: printMail, onAuthLink: console.log });
   const seedExitCode = await runBundled('dev/seed/index.js', { addCleanup, env: { BACKEND_HOST: lanHost } });
   if (seedExitCode !== 0) {
     return seedExitCode;

@@ -1,0 +1,109 @@
+import { render, screen } from '@testing-library/react-native';
+import { ErrorBoundary } from '../../src/components/ErrorBoundary';
+import { fillField, openHorse, openMemoryApp, pressControl, waitForTextToDisappear } from '../support/app';
+import { buildHorse } from '../support/factories';
+import { createMemoryStable } from '../support/memoryStable';
+import { addCleanup } from '../support/setup/cleanup';
+import { waitUntil } from '../support/waitUntil';
+
+/** Opens Horse Edit offline and types a new name. */
+async function typeNewName() {
+  const stable = createMemoryStable({ horses: [buildHorse()] });
+  const device = await openMemoryApp(stable);
+  await openHorse('Bella');
+  await device.setOnline(false);
+  await pressControl('Edit horse');
+  await fillField('Name', 'Bella Donna');
+  return { stable, device };
+}
+
+/** Saves a new name offline, and reconnects after Tom has written `theirFields`. */
+async function renameAgainst(theirFields) {
+  const { stable, device } = await typeNewName();
+  await pressControl('Save');
+  stable.updateRecord('horses', 'bella', theirFields);
+  await device.setOnline(true);
+  return stable;
+}
+
+test('the conflict prompt shows their value and their other changes', async () => {
+  await renameAgainst({ name: 'Bella II', colour: 'Bay' });
+
+  expect(await screen.findByText('Bella II')).toBeOnTheScreen();
+  expect(screen.getByText('Tom also changed the colour. That stays either way.')).toBeOnTheScreen();
+});
+
+test('Keep mine sends my value', async () => {
+  const stable = await renameAgainst({ name: 'Bella II' });
+
+  await pressControl('Keep mine');
+
+  await waitUntil(() => stable.getRecord('horses', 'bella').version === 3);
+  expect(stable.getRecord('horses', 'bella').name).toBe('Bella Donna');
+});
+
+test('Use theirs shows their value', async () => {
+  await renameAgainst({ name: 'Bella II' });
+
+  await pressControl('Use theirs');
+
+  await waitForTextToDisappear('Bella Donna');
+  expect(screen.getAllByText('Bella II')[0]).toBeOnTheScreen();
+});
+
+test('a postponed conflict is reopened from the Sync screen', async () => {
+  await renameAgainst({ name: 'Bella II' });
+  await pressControl('Close');
+  await waitForTextToDisappear('Changed by someone else');
+
+  await pressControl('1 change needs your attention');
+  await pressControl('Review');
+
+  expect(await screen.findByText('Changed by someone else')).toBeOnTheScreen();
+});
+
+test('the Sync screen shows what was typed in a rejected edit until it is dismissed', async () => {
+  await renameAgainst({ deleted: true });
+  await screen.findByText('This horse is no longer here');
+  await pressControl('Go back');
+  await pressControl('1 change needs your attention');
+  expect(await screen.findByText('Bella Donna')).toBeOnTheScreen();
+
+  await pressControl('Dismiss');
+
+  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+});
+
+test('Keep editing returns to a changed form with its input', async () => {
+  await typeNewName();
+
+  await pressControl('Cancel');
+  await pressControl('Keep editing');
+
+  expect(screen.getByDisplayValue('Bella Donna')).toBeOnTheScreen();
+});
+
+test('Discard leaves a changed form without saving', async () => {
+  await typeNewName();
+
+  await pressControl('Cancel');
+  await pressControl('Discard');
+
+  expect(await screen.findByText('Offline · Showing saved records')).toBeOnTheScreen();
+});
+
+test('a render error shows a message with Retry', () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  addCleanup(() => consoleError.mockRestore());
+  function FailingScreen() {
+    throw new Error('render failed');
+  }
+
+  render(
+    <ErrorBoundary>
+      <FailingScreen />
+    </ErrorBoundary>,
+  );
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
