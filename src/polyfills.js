@@ -1,6 +1,5 @@
 // @date-fns/tz reads zone offsets through Intl.DateTimeFormat, which is incomplete on Hermes.
 // The polyfills are forced so that phones, tests and the preview all run the same implementation.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';

@@ -3,6 +3,7 @@ import { inboxSlice } from './slices/inbox';
 import { reduceMutationQueue } from './slices/mutationQueue';
 import { preferencesSlice } from './slices/preferences';
 import { reduceRecords } from './slices/records';
+import { routingSlice } from './slices/routing';
 import { runtimeSlice } from './slices/runtime';
 import { endSession, sessionSlice, startSession } from './slices/session';
 import { uploadQueueSlice } from './slices/uploadQueue';
@@ -16,6 +17,7 @@ const reduceSlices = combineReducers({
   mutationQueue: reduceMutationQueue,
   uploadQueue: uploadQueueSlice.reducer,
   inbox: inboxSlice.reducer,
+  routing: routingSlice.reducer,
   viewState: viewStateSlice.reducer,
 });
 

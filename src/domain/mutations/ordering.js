@@ -1,4 +1,5 @@
 import { getIntendedRecord } from '../records/changes';
+import { COLLECTIONS } from '../records/collections';
 
 const recordIdsByMutation = new WeakMap();
 
@@ -9,10 +10,15 @@ function listReferencedIds(change) {
     .flatMap(([, value]) => value);
 }
 
+function listWrittenIds(change) {
+  const lockKey = COLLECTIONS[change.collection].getLockKey?.(getIntendedRecord(change));
+  return lockKey ? [change.id, lockKey] : [change.id];
+}
+
 function getRecordIds(mutation) {
   if (!recordIdsByMutation.has(mutation)) {
     recordIdsByMutation.set(mutation, {
-      writtenIds: mutation.changes.map(({ id }) => id),
+      writtenIds: mutation.changes.flatMap(listWrittenIds),
       referencedIds: mutation.changes.flatMap(listReferencedIds),
     });
   }

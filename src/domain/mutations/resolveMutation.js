@@ -60,6 +60,11 @@ function isAlreadyAchieved(change, serverRecord, mutationId) {
   return !isCreate(change) && isLiveRecord(serverRecord) && Boolean(isSameOutcome?.(change, serverRecord));
 }
 
+function refreshChange(change, serverRecords) {
+  const { refreshCreate } = COLLECTIONS[change.collection];
+  return isCreate(change) && refreshCreate ? refreshCreate(change, serverRecords) : change;
+}
+
 /**
  * Decides what a transaction does with each change of `mutation`.
  * `serverRecords[index]` is the current record of `mutation.changes[index]`, or null.
@@ -69,9 +74,11 @@ export function resolveMutation(mutation, serverRecords) {
   const isSettled = mutation.changes.some((change, index) =>
     isAlreadyAchieved(change, serverRecords[index], mutation.id),
   );
-  return mutation.changes.map((change, index) => ({
-    change,
-    serverRecord: serverRecords[index],
-    action: isSettled ? 'skip' : resolveChange(change, serverRecords[index], mutation.id),
-  }));
+  return mutation.changes.map((queuedChange, index) => {
+    const serverRecord = serverRecords[index];
+    const change = isSettled ? null : refreshChange(queuedChange, serverRecords);
+    return change
+      ? { change, serverRecord, action: resolveChange(change, serverRecord, mutation.id) }
+      : { change: queuedChange, serverRecord, action: 'skip' };
+  });
 }

@@ -8,7 +8,7 @@ import { feedLogs, feedPlanItems } from '../nutrition/collections';
 import { enquiries, saleListings } from '../sales/collections';
 import { tackItems } from '../tack/collections';
 import { tasks } from '../tasks/collections';
-import { members } from '../team/collections';
+import { invitations, members } from '../team/collections';
 
 /**
  * The synced collections under `stables/{stableId}`. Each entry has:
@@ -29,11 +29,16 @@ import { members } from '../team/collections';
  * - `getDependentFields(record)`: fields to reset when "Keep mine" merges two edits into an invalid record.
  * - `isSameOutcome(change, serverRecord)`: true drops the whole mutation without a prompt.
  * - `describeDuplicate(serverRecord, context)`: a message for the user whose create lost to `serverRecord`.
+ * - `describeObsoleteChange(change, serverRecord)`: a reason that rejects a conflicting change without a prompt.
+ * - `refreshCreate(change, serverRecords)`: rebuilds a create that copies another record of its mutation from
+ *   the server's version of that record. Null skips the create.
+ * - `getLockKey(record)`: mutations of records with the same key keep their order.
  * - `enforceInvariants({ record, previousRecord, readRecord })`: runs in the transaction. It throws a
  *   UserFacingError, or returns writes `{ collection, id, fields }` to unsynced documents (null deletes).
  */
 export const COLLECTIONS = {
   members,
+  invitations,
   horses,
   tasks,
   feedPlanItems,

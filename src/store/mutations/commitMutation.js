@@ -54,8 +54,11 @@ async function applyMutation({ transaction, mutation, userId, readRecord }) {
   }
   const [conflicting] = filterByAction('conflict');
   if (conflicting) {
-    const conflict = { collection: conflicting.change.collection, serverRecord: conflicting.serverRecord };
-    return { status: 'conflict', conflict };
+    const { change, serverRecord } = conflicting;
+    const reason = COLLECTIONS[change.collection].describeObsoleteChange?.(change, serverRecord);
+    return reason
+      ? { status: 'rejected', reason, results: listResults(resolutions) }
+      : { status: 'conflict', conflict: { collection: change.collection, serverRecord } };
   }
 
   const writer = { userId, mutationId: mutation.id, now: Date.now() };

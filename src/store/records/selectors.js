@@ -81,6 +81,28 @@ export function selectPartitionRecords(state, collection, partitionKey) {
   return listLiveRecords(selectPartition(state, collection, partitionKey));
 }
 
+const listRecordsOfPartitions = weakMapMemoize((partitions) =>
+  partitions.map((partition) => listLiveRecords(partition)),
+);
+
+/** Returns one list of live records per partition, for a selector that memoises its work per partition. */
+export function selectRecordsByPartition(state, collection) {
+  return listRecordsOfPartitions(selectPartitions(state, collection));
+}
+
+const createPartitionGetter = weakMapMemoize(
+  (partitions, changesByPartition) => (partitionKey) =>
+    overlayPartition(partitions, changesByPartition, partitionKey),
+);
+
+/** Returns `getPartition(partitionKey)`, which gives records and tombstones by id. It changes with `collection`. */
+export function selectPartitionGetter(state, collection) {
+  return createPartitionGetter(
+    selectConfirmedPartitions(state, collection),
+    getChangesSelector(collection)(state),
+  );
+}
+
 /** In a collection with a `partitionField`, passing `partitionKey` avoids a scan of the partitions. */
 export function selectRecordOrTombstone(state, collection, id, partitionKey) {
   if (!id) {

@@ -15,6 +15,11 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'GB', currencyCode: 'GBP' }],
 }));
 jest.mock('expo-video', () => ({ VideoView: require('react-native').View, useVideoPlayer: jest.fn() }));
+// react-native-modal uses InteractionManager, which React Native 0.86 deprecates. Other warnings still print.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: (key, message) => key !== 'interaction-manager-deprecated' && console.warn(message),
+}));
 // The mock that FlashList ships does not load, so only its measurements are replaced.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
