@@ -28,7 +28,7 @@ const importZones = [
 const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
 
 module.exports = [
-  { ignores: ['dist', 'screenshots', 'functions/lib', 'dev/.build', '**/.expo', 'ios', 'android'] },
+  { ignores: ['dist', 'screenshots', '**/functions/lib', 'dev/.build', '**/.expo', 'ios', 'android'] },
   ...expoConfig,
   {
     rules: {

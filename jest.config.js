@@ -15,7 +15,7 @@ const sharedOptions = {
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     ...iosPreset.transformIgnorePatterns.slice(1),
   ],
-  modulePathIgnorePatterns: ['<rootDir>/dev/.build'],
+  modulePathIgnorePatterns: ['<rootDir>/dev/.build', '<rootDir>/dev/functions/lib'],
 };
 
 function buildNodeProject(displayName, testPatterns) {

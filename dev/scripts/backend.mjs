@@ -6,7 +6,7 @@ import { startMailSink } from '../servers/mailSink.mjs';
 import { startMediaServer } from '../servers/mediaServer.mjs';
 import { isPortOpen, ports, projectId, requireExecutable, startProcess, stopProcess } from './processes.mjs';
 
-const FUNCTIONS_DIRECTORY = 'dev/.build/functions';
+const FUNCTIONS_DIRECTORY = 'dev/functions/lib';
 const LOG_PATH = 'dev/.build/emulators.log';
 const LOOPBACK_HOST = '127.0.0.1';
 const ALL_INTERFACES_HOST = '0.0.0.0';

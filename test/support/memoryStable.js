@@ -23,8 +23,9 @@ function createMemoryAuth() {
     async signIn({ email }) {
       const [id] = email.split('@');
       userId.setValue(id);
-      return { id, email, displayName: id };
+      return { id, email, displayName: id, providerIds: ['password'] };
     },
+    reauthenticate: async () => {},
     signOut: async () => userId.setValue(null),
   };
 }

@@ -20,6 +20,7 @@ export function FormScreen({
   title,
   form,
   submitTitle = 'Save',
+  submitVariant,
   isSubmitDisabled,
   footerNotice,
   onSubmit,
@@ -55,6 +56,7 @@ export function FormScreen({
         <FormError />
         <Button
           title={submitTitle}
+          variant={submitVariant}
           isLoading={isSubmitting}
           isDisabled={isSubmitDisabled}
           onPress={submitForm}
