@@ -5,7 +5,9 @@ import { useSelector } from 'react-redux';
 import { AccessNoticeDialog } from '../components/sync/AccessNoticeDialog';
 import { selectMembership, selectSessionStatus } from '../store/session/selectors';
 import { useTheme } from '../theme/theme';
+import { PendingRoutes } from './PendingRoutes';
 import { ROUTES_BY_SESSION_STATUS } from './routes';
+import { useInvitationRefresh, usePushHandlers } from './useInboxEffects';
 
 const Stack = createNativeStackNavigator();
 
@@ -22,6 +24,8 @@ function useNavigationTheme() {
 }
 
 export function RootNavigator() {
+  usePushHandlers();
+  useInvitationRefresh();
   const sessionStatus = useSelector(selectSessionStatus);
   const membership = useSelector(selectMembership);
   const routes = ROUTES_BY_SESSION_STATUS[sessionStatus].filter(
@@ -31,7 +35,10 @@ export function RootNavigator() {
   // The key discards the screens of the previous status or stable.
   return (
     <NavigationContainer key={`${sessionStatus}/${membership?.stableId}`} theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={(layoutProps) => <PendingRoutes {...layoutProps} />}
+      >
         {routes.map(({ name, component, isModal }) => (
           <Stack.Screen
             key={name}

@@ -1,1 +1,93 @@
-export const TEAM_SCENES = [];
+import { createRandomId } from '../../seed/buildRecord';
+import { seedAccount, seedMember, seedStable } from '../../seed/emulatorAdmin';
+import { seedInvitation } from '../../seed/team';
+import { pressAll } from '../pressAll';
+
+const LONG_NAME = 'Wilhelmina Featherstonehaugh-Cholmondeley van der Westhuizen';
+
+async function seedInvitedAccount({ emailVerified }) {
+  const { stableId, manager } = await seedStable();
+  const email = `sam.${createRandomId().slice(0, 5)}@reed.example`;
+  await seedInvitation({ stableId, email, invitedBy: manager.id });
+  return seedAccount({ displayName: 'Sam Reed', email, emailVerified });
+}
+
+/** Accept Invite opens by itself only on the first sign-in, so these scenes sign in through the screen. */
+function buildInvitationScene({ emailVerified, play, ...scene }) {
+  return {
+    ...scene,
+    getAccount: () => null,
+    async play(app) {
+      const { email, password } = await seedInvitedAccount({ emailVerified });
+      await app.fillField('Email', email);
+      await app.fillField('Password', password);
+      await app.press('Sign in');
+      await play(app);
+    },
+  };
+}
+
+export const TEAM_SCENES = [
+  { name: 'team/list', isMainState: true, play: (app) => app.press('Team') },
+  { name: 'team/loading', isFirstLoad: true, play: (app) => app.press('Team') },
+  {
+    name: 'team/alone',
+    getAccount: async () => (await seedStable()).manager,
+    play: (app) => app.press('Team'),
+  },
+  {
+    name: 'team/as-vet',
+    getAccount: ({ accounts }) => accounts.vet,
+    play: (app) => pressAll(app, ['Settings', 'Team']),
+  },
+  {
+    name: 'team/offline-long-names',
+    async getAccount() {
+      const { stableId, manager } = await seedStable();
+      const invitation = { stableId, invitedBy: manager.id };
+      await seedMember(stableId, { displayName: LONG_NAME, role: 'limited' });
+      await seedInvitation({
+        ...invitation,
+        email: 'wilhelmina.featherstonehaugh@vale-equine.example',
+        hasMailFailed: true,
+      });
+      await seedInvitation({ ...invitation, email: 'joe@hilltop.example', expiresAt: Date.now() });
+      return manager;
+    },
+    async play(app) {
+      await app.press('Team');
+      await app.setOffline(true);
+    },
+  },
+  {
+    name: 'team/invitation-menu',
+    play: (app, { emailDomain }) => pressAll(app, ['Team', `sam@${emailDomain}`]),
+  },
+  {
+    name: 'team/invite',
+    isMainState: true,
+    async play(app) {
+      await pressAll(app, ['Team', 'Invite someone']);
+      await app.fillField('Email', 'piet@farriery');
+      await app.press('Limited', 'radio');
+      await app.press('Send invitation');
+    },
+  },
+  { name: 'team/member', isMainState: true, play: (app) => pressAll(app, ['Team', 'Dr Okafor']) },
+  {
+    name: 'team/share-horses',
+    play: (app) => pressAll(app, ['Team', 'Dr Okafor', 'Change role or horses', 'Shared horses']),
+  },
+  { name: 'team/transfer', play: (app) => pressAll(app, ['Team', 'Tom Mercer', 'Transfer ownership']) },
+  buildInvitationScene({
+    name: 'team/accept-invite',
+    isMainState: true,
+    emailVerified: true,
+    play: (app) => app.waitForText('Join Hilltop'),
+  }),
+  buildInvitationScene({
+    name: 'team/verify-email',
+    emailVerified: false,
+    play: (app) => app.waitForText('Verify your email first'),
+  }),
+];

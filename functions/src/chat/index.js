@@ -1,3 +1,23 @@
-export function createChatFunctions() {
-  return {};
+import { z } from 'zod';
+import { idSchema } from '../../../src/domain/records/fieldSchemas';
+import { isManager } from '../../../src/domain/team/roles';
+import { defineCallable } from '../common/callable';
+import { defineRecordTrigger } from '../common/recordTrigger';
+import { releaseAttachment } from '../media/releaseMedia';
+import { updateMentionNotifications } from '../notifications/mentionNotifications';
+import { removeMessage } from './removeMessage';
+import { updateChannel } from './updateChannel';
+
+export function createChatFunctions({ pushTransport }) {
+  return {
+    removeMessage: defineCallable(
+      { schema: z.object({ stableId: idSchema, messageId: idSchema }), isAllowed: isManager },
+      removeMessage,
+    ),
+    processMessage: defineRecordTrigger({ collection: 'messages' }, async (write) => {
+      await updateChannel({ stableId: write.stableId, channel: write.record.channel });
+      await updateMentionNotifications({ ...write, pushTransport });
+      await releaseAttachment(write);
+    }),
+  };
 }

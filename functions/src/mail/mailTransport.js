@@ -1,3 +1,18 @@
-export function createMailTransport() {
-  return {};
+import nodemailer from 'nodemailer';
+
+// The defaults are minutes long, and a caller is waiting for the result.
+const TIMEOUT_OPTIONS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 20_000 };
+
+/** Returns the SMTP transport for the server at `SMTP_URL`, which sends as `MAIL_FROM`. */
+export function createMailTransport({ SMTP_URL, MAIL_FROM }) {
+  return {
+    /** `mail` is `{ to, replyTo?, subject, text, html }`. Rejects unless the server accepts it. */
+    async sendMail(mail) {
+      if (!SMTP_URL || !MAIL_FROM) {
+        throw new Error('SMTP_URL and MAIL_FROM must be set to send mail');
+      }
+      const transporter = nodemailer.createTransport({ url: SMTP_URL, ...TIMEOUT_OPTIONS });
+      await transporter.sendMail({ from: MAIL_FROM, ...mail });
+    },
+  };
 }

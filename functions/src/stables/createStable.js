@@ -1,7 +1,8 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { buildOwnedStablesQuery } from '../../../src/domain/stables/queries';
 import { memberSchema } from '../../../src/domain/team/schema';
-import { readDocument, readDocuments, runTransaction } from '../common/documents';
+import { readDisplayName } from '../accounts/displayName';
+import { readDocuments, runTransaction } from '../common/documents';
 import { writeRecord } from '../common/records';
 
 /** Creates a stable owned by the caller. A repeated call with the same `name` returns the same stable. */
@@ -13,8 +14,7 @@ export function createStable({ name, timeZone }, { userId, token }) {
       return { stableId: existingStable.id };
     }
 
-    const profile = await readDocument(`users/${userId}`, transaction);
-    const displayName = profile?.displayName ?? token.name ?? 'Manager';
+    const displayName = await readDisplayName({ userId, token }, transaction);
     const stableReference = getFirestore().collection('stables').doc();
     transaction.create(stableReference, {
       name,

@@ -1,3 +1,32 @@
-export function createTeamFunctions() {
-  return {};
+import { z } from 'zod';
+import { emailInputSchema } from '../../../src/domain/forms/inputSchemas';
+import { idSchema } from '../../../src/domain/records/fieldSchemas';
+import { accessFormSchema, invitationFormSchema } from '../../../src/domain/team/formSchema';
+import { isManager } from '../../../src/domain/team/roles';
+import { defineCallable } from '../common/callable';
+import { deleteInvitation } from './invitations';
+import { inviteMember } from './inviteMember';
+import { leaveStable, removeMember, transferOwnership, updateMember } from './members';
+import { acceptInvite, declineInvite, listInvites } from './receivedInvitations';
+
+const stableSchema = z.object({ stableId: idSchema });
+
+function defineManagerCallable(parameterSchemas, handleCall) {
+  return defineCallable({ schema: stableSchema.extend(parameterSchemas), isAllowed: isManager }, handleCall);
+}
+
+export function createTeamFunctions({ mailTransport }) {
+  return {
+    inviteMember: defineManagerCallable(invitationFormSchema.shape, (parameters, caller) =>
+      inviteMember(parameters, { ...caller, mailTransport }),
+    ),
+    revokeInvite: defineManagerCallable({ email: emailInputSchema }, deleteInvitation),
+    updateMember: defineManagerCallable({ ...accessFormSchema.shape, userId: idSchema }, updateMember),
+    removeMember: defineManagerCallable({ userId: idSchema }, removeMember),
+    transferOwnership: defineManagerCallable({ userId: idSchema }, transferOwnership),
+    leaveStable: defineCallable({ schema: stableSchema, isAllowed: () => true }, leaveStable),
+    listInvites: defineCallable({ schema: z.object({}) }, listInvites),
+    acceptInvite: defineCallable({ schema: stableSchema }, acceptInvite),
+    declineInvite: defineCallable({ schema: stableSchema }, declineInvite),
+  };
 }

@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { emailInputSchema, makeRequiredTextInput } from '../forms/inputSchemas';
+import { MAX_DISPLAY_NAME_LENGTH } from './displayName';
 
-export const displayNameSchema = makeRequiredTextInput(60, 'Enter your name.');
-
-export const signInFormSchema = z.object({
-  email: emailInputSchema,
-  password: z.string().min(1, 'Enter your password.'),
+export const profileFormSchema = z.object({
+  displayName: makeRequiredTextInput(MAX_DISPLAY_NAME_LENGTH, 'Enter your name.'),
 });
 
-export const signUpFormSchema = z.object({
-  displayName: displayNameSchema,
+export const passwordFormSchema = z.object({ password: z.string().min(1, 'Enter your password.') });
+
+export const signInFormSchema = passwordFormSchema.extend({ email: emailInputSchema });
+
+export const signUpFormSchema = profileFormSchema.extend({
   email: emailInputSchema,
   password: z.string().min(8, 'Use at least 8 characters.').max(128, 'Use 128 characters or fewer.'),
 });

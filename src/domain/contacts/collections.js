@@ -1,5 +1,5 @@
 import { getManagerScope } from '../records/scopes';
-import { contactSchema, MEMBER_CONTACT_TYPES } from './schema';
+import { CONTACT_TYPE_LABELS, contactSchema, MEMBER_CONTACT_TYPES } from './schema';
 
 export const contacts = {
   schema: contactSchema,
@@ -7,4 +7,13 @@ export const contacts = {
     membership.role === 'member' ? [['type', 'in', MEMBER_CONTACT_TYPES]] : getManagerScope(membership),
   tombstoneFields: ['type'],
   getTitle: (contact) => contact.name,
+  displayFields: {
+    name: { label: 'Name' },
+    type: { label: 'Type', valueLabels: CONTACT_TYPE_LABELS },
+    company: { label: 'Company' },
+    phone: { label: 'Phone' },
+    email: { label: 'Email' },
+    notes: { label: 'Notes' },
+    horseIds: { label: 'Linked horses', collection: 'horses' },
+  },
 };

@@ -10,6 +10,12 @@ export const CONTACT_TYPE_LABELS = {
 };
 export const MEMBER_CONTACT_TYPES = ['serviceProvider', 'supplier', 'team'];
 
+export function describeContactReaders(type) {
+  return MEMBER_CONTACT_TYPES.includes(type)
+    ? 'Riders and stable hands can see contacts of this type.'
+    : 'Only you can see contacts of this type.';
+}
+
 export const contactSchema = z.object({
   name: z.string().min(1),
   type: makeEnum(CONTACT_TYPE_LABELS),

@@ -5,3 +5,7 @@ export function buildMembershipsQuery({ userId }) {
 export function buildOwnedStablesQuery({ userId }) {
   return { path: 'stables', filters: [['ownerId', '==', userId]] };
 }
+
+export function buildStableSlugsQuery({ stableId }) {
+  return { path: 'publicSlugs', filters: [['stableId', '==', stableId]] };
+}

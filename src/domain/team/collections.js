@@ -1,9 +1,17 @@
-import { FULL_SCOPE } from '../records/scopes';
-import { memberSchema } from './schema';
+import { FULL_SCOPE, getManagerScope } from '../records/scopes';
+import { invitationSchema, memberSchema } from './schema';
 
 export const members = {
   schema: memberSchema,
   getScope: () => FULL_SCOPE,
   tombstoneFields: [],
   getTitle: (member) => member.displayName,
+};
+
+export const invitations = {
+  schema: invitationSchema,
+  getScope: getManagerScope,
+  tombstoneFields: [],
+  hasDeterministicIds: true,
+  getTitle: (invitation) => invitation.inviteEmail,
 };

@@ -1,5 +1,14 @@
 export const ROLE_LABELS = { owner: 'Owner', member: 'Member', limited: 'Limited' };
 
+/** The role "owner" changes hands only through a transfer. */
+export const ASSIGNABLE_ROLES = ['member', 'limited'];
+
+export const ROLE_DESCRIPTIONS = {
+  owner: 'Manages the team, sales and contacts, and sees everything.',
+  member: 'For riders and stable hands. Works with every horse, task and feed.',
+  limited: 'For vets and farriers. Sees only shared horses and their own tasks.',
+};
+
 export function isManager(membership) {
   return membership?.role === 'owner';
 }

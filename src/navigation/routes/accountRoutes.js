@@ -1,9 +1,15 @@
+import { isManager } from '../../domain/team/roles';
 import { CreateStableScreen } from '../../screens/auth/CreateStableScreen';
 import { LoadingScreen } from '../../screens/auth/LoadingScreen';
 import { PasswordResetScreen } from '../../screens/auth/PasswordResetScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { SignUpScreen } from '../../screens/auth/SignUpScreen';
+import { AcceptInviteScreen } from '../../screens/invitations/AcceptInviteScreen';
+import { DeleteAccountScreen } from '../../screens/settings/DeleteAccountScreen';
+import { DeleteStableScreen } from '../../screens/settings/DeleteStableScreen';
+import { ProfileEditScreen } from '../../screens/settings/ProfileEditScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { AddStableScreen, StableEditScreen } from '../../screens/settings/StableFormScreens';
 import { SyncScreen } from '../../screens/sync/SyncScreen';
 
 export const SIGNED_OUT_ROUTES = [
@@ -14,9 +20,20 @@ export const SIGNED_OUT_ROUTES = [
 
 export const LOADING_ROUTES = [{ name: 'Loading', component: LoadingScreen }];
 
-export const NO_STABLE_ROUTES = [{ name: 'CreateStable', component: CreateStableScreen }];
-
-export const ACCOUNT_ROUTES = [
+// These work with and without a stable.
+const USER_ROUTES = [
   { name: 'Settings', component: SettingsScreen },
   { name: 'Sync', component: SyncScreen },
+  { name: 'AcceptInvite', component: AcceptInviteScreen },
+  { name: 'ProfileEdit', component: ProfileEditScreen, isModal: true },
+  { name: 'DeleteAccount', component: DeleteAccountScreen, isModal: true },
+];
+
+export const NO_STABLE_ROUTES = [{ name: 'CreateStable', component: CreateStableScreen }, ...USER_ROUTES];
+
+export const ACCOUNT_ROUTES = [
+  ...USER_ROUTES,
+  { name: 'AddStable', component: AddStableScreen, isModal: true },
+  { name: 'StableEdit', component: StableEditScreen, isModal: true, isAllowed: isManager },
+  { name: 'DeleteStable', component: DeleteStableScreen, isModal: true, isAllowed: isManager },
 ];

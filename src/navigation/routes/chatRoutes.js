@@ -1,1 +1,7 @@
-export const CHAT_ROUTES = [];
+import { ChatThreadScreen } from '../../screens/chat/ChatThreadScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
+
+export const CHAT_ROUTES = [
+  { name: 'ChatThread', component: ChatThreadScreen },
+  { name: 'Notifications', component: NotificationsScreen },
+];

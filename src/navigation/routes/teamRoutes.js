@@ -1,1 +1,12 @@
-export const TEAM_ROUTES = [];
+import { isManager } from '../../domain/team/roles';
+import { InviteMemberScreen } from '../../screens/team/InviteMemberScreen';
+import { MemberDetailScreen } from '../../screens/team/MemberDetailScreen';
+import { MemberEditScreen } from '../../screens/team/MemberEditScreen';
+import { TeamScreen } from '../../screens/team/TeamScreen';
+
+export const TEAM_ROUTES = [
+  { name: 'Team', component: TeamScreen },
+  { name: 'InviteMember', component: InviteMemberScreen, isModal: true, isAllowed: isManager },
+  { name: 'MemberDetail', component: MemberDetailScreen, isAllowed: isManager },
+  { name: 'MemberEdit', component: MemberEditScreen, isModal: true, isAllowed: isManager },
+];

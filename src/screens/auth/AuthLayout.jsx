@@ -19,8 +19,11 @@ function Hills({ height }) {
   );
 }
 
-/** The frame of the screens before a stable opens: the brand over hills, then a sheet with `children`. */
-export function AuthLayout({ title, message, children }) {
+/**
+ * The frame of the screens before a stable opens: the brand over hills, then a sheet with `children`.
+ * `isCompact` lowers the hills for a long form.
+ */
+export function AuthLayout({ title, message, isCompact, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -40,7 +43,7 @@ export function AuthLayout({ title, message, children }) {
             </Row>
             <Text align="center">Your horses and your team, in one place</Text>
           </Column>
-          <Hills height={150} />
+          <Hills height={isCompact ? 90 : 150} />
         </View>
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Column gap="md" style={styles.content}>

@@ -7,6 +7,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { selectExpiredEmail } from '../../store/session/selectors';
 import { signIn } from '../../store/session/thunks';
 import { AuthLayout } from './AuthLayout';
+import { SocialSignInButtons } from './SocialSignInButtons';
 
 export function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -31,6 +32,7 @@ export function SignInScreen({ navigation }) {
         <PasswordField autoComplete="current-password" returnKeyType="go" onSubmitEditing={submitForm} />
         <FormError />
         <Button title="Sign in" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+        <SocialSignInButtons />
         <Row justify="space-between" isWrapping>
           <Button
             title="Forgot password?"

@@ -6,6 +6,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { signUp } from '../../store/session/thunks';
 import { AuthLayout } from './AuthLayout';
+import { SocialSignInButtons } from './SocialSignInButtons';
 
 export function SignUpScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -14,7 +15,7 @@ export function SignUpScreen({ navigation }) {
 
   return (
     <FormProvider {...form}>
-      <AuthLayout title="Create an account">
+      <AuthLayout title="Create an account" isCompact>
         <TextField
           name="displayName"
           label="Your name"
@@ -36,6 +37,7 @@ export function SignUpScreen({ navigation }) {
         />
         <FormError />
         <Button title="Sign up" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+        <SocialSignInButtons />
         <Button
           title="I already have an account"
           variant="plain"

@@ -1,38 +1,63 @@
+import Constants from 'expo-constants';
 import { useSelector } from 'react-redux';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { InvitationNotice } from '../../components/team/InvitationNotice';
 import {
   Avatar,
   CardList,
-  IconTile,
-  ListRow,
   NavigationBar,
   Screen,
   ScreenHeader,
   ScreenScrollView,
+  Section,
+  Text,
 } from '../../components/ui';
-import { selectUser } from '../../store/session/selectors';
+import { joinDetails } from '../../domain/text/format';
+import { selectStable, selectUser } from '../../store/session/selectors';
+import { OpenStableSection } from './OpenStableSection';
+import { PhoneSections } from './PhoneSections';
+import { SettingsRow } from './SettingsRow';
+import { StablesSection } from './StablesSection';
 
-export function SettingsScreen({ navigation }) {
+/** It also opens for a user without a stable, who can still edit or delete their account. */
+export function SettingsScreen() {
   const user = useSelector(selectUser);
+  const stable = useSelector(selectStable);
   return (
     <Screen>
       <NavigationBar />
       <ScreenHeader title="Settings" />
+      <SyncBanner />
       <ScreenScrollView>
+        <InvitationNotice />
         <CardList>
-          <ListRow
+          <SettingsRow
             title={user.displayName}
             subtitle={user.email}
-            leading={<Avatar name={user.displayName} />}
-          />
-          <ListRow
-            title="Sync"
-            label="Sync"
-            leading={<IconTile icon="cloud-sync-outline" />}
-            onPress={() => navigation.navigate('Sync')}
+            label="Edit profile"
+            titleVariant="horseName"
+            leading={<Avatar name={user.displayName} size={56} />}
+            routeName="ProfileEdit"
           />
         </CardList>
+        {stable && <StablesSection openStableId={stable.id} />}
+        {stable && <OpenStableSection stable={stable} />}
+        <PhoneSections />
+        <Section title="Account">
+          <CardList>
+            <SettingsRow
+              title="Delete account"
+              icon="account-remove-outline"
+              tone="danger"
+              routeName="DeleteAccount"
+            />
+          </CardList>
+        </Section>
         <SignOutButton />
+        <Text variant="caption" color="textMuted" align="center">
+          {joinDetails(['Forelock', Constants.expoConfig?.version])}
+        </Text>
       </ScreenScrollView>
     </Screen>
   );

@@ -1,6 +1,11 @@
+import { PROVIDER_LABELS, SIGN_IN_OFFLINE_MESSAGE } from '../../domain/accounts/providers';
+import { UserFacingError } from '../../domain/errors';
+import { clearLocalMedia } from '../media/thunks';
+import { removePushToken } from '../notifications/thunks';
 import { getStablesPrefix, getUserPrefix } from '../persistence/storageKeys';
+import { setNotifications } from '../slices/inbox';
 import { endSession, startSession } from '../slices/session';
-import { selectUser, selectUserId } from './selectors';
+import { selectIsOnline, selectUser, selectUserId } from './selectors';
 
 /** Returns the User document of `authUser`, and creates it on their first sign-in. */
 function ensureProfile(database, authUser) {
@@ -26,6 +31,20 @@ export function openSession(authUser) {
   };
 }
 
+/** Opens the sign-in of `providerId`, and resolves to the `credentials` that it issues. */
+export function requestSocialCredentials(providerId) {
+  return async (_dispatch, getState, { socialSignIn }) => {
+    if (!selectIsOnline(getState())) {
+      throw new UserFacingError(SIGN_IN_OFFLINE_MESSAGE);
+    }
+    const credentials = await socialSignIn.requestCredentials(providerId);
+    if (!credentials) {
+      throw new UserFacingError(`Sign-in with ${PROVIDER_LABELS[providerId]} was cancelled.`);
+    }
+    return credentials;
+  };
+}
+
 export function signIn(credentials) {
   return async (dispatch, _getState, { auth }) => dispatch(openSession(await auth.signIn(credentials)));
 }
@@ -36,10 +55,18 @@ export function signUp(account) {
 
 /** Signs out and removes all of the user's data from the phone, including unsent edits. */
 export function signOut() {
-  return async (dispatch, getState, { auth, stateStorage, flushState }) => {
+  return async (dispatch, getState, { auth, documents, stateStorage, flushState }) => {
     const userId = selectUserId(getState());
+    await dispatch(removePushToken());
+    const mediaRemoval = dispatch(clearLocalMedia());
     dispatch(endSession({ expiredEmail: null }));
-    await Promise.all([stateStorage.removePrefix(getUserPrefix(userId)), flushState(), auth.signOut()]);
+    await Promise.all([
+      mediaRemoval,
+      stateStorage.removePrefix(getUserPrefix(userId)),
+      flushState(),
+      auth.signOut(),
+      documents.removeSharedFiles(),
+    ]);
   };
 }
 
@@ -47,6 +74,7 @@ export function signOut() {
 export function expireSession() {
   return async (dispatch, getState, { stateStorage, flushState }) => {
     const { id, email } = selectUser(getState());
+    dispatch(setNotifications(null));
     flushState();
     dispatch(endSession({ expiredEmail: email }));
     await stateStorage.removePrefix(getStablesPrefix(id));

@@ -1,0 +1,40 @@
+import { getFirestore } from 'firebase-admin/firestore';
+import { buildStableReadMarkersQuery } from '../../../src/domain/chat/queries';
+import { buildStableNotificationsQuery } from '../../../src/domain/notifications/queries';
+import { buildStableSlugsQuery } from '../../../src/domain/stables/queries';
+import { isManager } from '../../../src/domain/team/roles';
+import { requireMembership } from '../common/callable';
+import { deleteDocuments } from '../common/deleteDocuments';
+import { getReference, runTransaction } from '../common/documents';
+
+/** Deletes the invitations, and every membership except that of the manager `userId`. */
+function revokeTeamAccess(stableReference, userId) {
+  return runTransaction(async (transaction) => {
+    await requireMembership({ stableId: stableReference.id, userId, isAllowed: isManager }, transaction);
+    const members = await transaction.get(stableReference.collection('members'));
+    const invitations = await transaction.get(stableReference.collection('invitations'));
+    const snapshots = [...members.docs.filter(({ id }) => id !== userId), ...invitations.docs];
+    snapshots.forEach(({ ref }) => transaction.delete(ref));
+  });
+}
+
+/** The manager's membership is deleted last, so that they can repeat a call that failed part-way. */
+export async function deleteStable({ stableId }, { userId, objectStorage }) {
+  const firestore = getFirestore();
+  const stableReference = getReference(`stables/${stableId}`);
+
+  await revokeTeamAccess(stableReference, userId);
+  await deleteDocuments(buildStableSlugsQuery({ stableId }));
+  const collections = await stableReference.listCollections();
+  for (const collection of collections.filter(({ id }) => id !== 'members')) {
+    await firestore.recursiveDelete(collection);
+  }
+  await deleteDocuments(buildStableNotificationsQuery({ stableId }));
+  await deleteDocuments(buildStableReadMarkersQuery({ stableId }));
+  await objectStorage.removePrefix(`${stableId}/`);
+
+  const managerReference = stableReference.collection('members').doc(userId);
+  await firestore.batch().delete(managerReference).delete(stableReference).commit();
+  // The manager's phones could still write until now.
+  await firestore.recursiveDelete(stableReference);
+}

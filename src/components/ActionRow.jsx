@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { ListRow, Row } from './ui';
+
+/** A pressable `ListRow` with a button, `children`, as its sibling, where a screen reader can reach it. */
+export function ActionRow({ children, ...rowProps }) {
+  return (
+    <Row style={styles.container}>
+      <ListRow
+        label={rowProps.title}
+        accessibilityHint={rowProps.subtitle}
+        hasChevron={false}
+        style={styles.row}
+        {...rowProps}
+      />
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingRight: SPACING.md },
+  row: { flex: 1, paddingRight: SPACING.sm },
+});

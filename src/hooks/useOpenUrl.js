@@ -1,0 +1,14 @@
+import { Linking } from 'react-native';
+import { useToast } from './useToast';
+
+/** Returns `openUrl(url)`, which tells the user if no app can open `url`, as on a tablet for "tel:". */
+export function useOpenUrl() {
+  const showToast = useToast();
+  return async function openUrl(url) {
+    try {
+      await Linking.openURL(url);
+    } catch {
+      showToast({ message: 'That couldn’t be opened on this device.' });
+    }
+  };
+}

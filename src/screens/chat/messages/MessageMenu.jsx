@@ -1,0 +1,88 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { ActionSheet, ConfirmDialog } from '../../../components/ui';
+import { splitMessageText } from '../../../domain/chat/messageParts';
+import { formatInstant } from '../../../domain/time/format';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useToday } from '../../../hooks/useClock';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { useToast } from '../../../hooks/useToast';
+import { selectPlainText } from '../../../store/chat/textSelectors';
+import { deleteMessage } from '../../../store/chat/thunks';
+import {
+  selectIsManager,
+  selectIsOnline,
+  selectTimeZone,
+  selectUserId,
+} from '../../../store/session/selectors';
+import { removeFromOutbox } from '../../../store/slices/inbox';
+import { selectMemberName } from '../../../store/team/selectors';
+
+function useMessageActions(message, onDelete) {
+  const showToast = useToast();
+  const openUrl = useOpenUrl();
+  const isOnline = useSelector(selectIsOnline);
+  const canDelete = useSelector(
+    (state) => selectIsManager(state) || selectUserId(state) === message?.authorId,
+  );
+  const plainText = useSelector((state) => message && selectPlainText(state, message.text));
+  if (!message) {
+    return [];
+  }
+
+  async function copyText() {
+    await setStringAsync(plainText);
+    showToast({ message: 'Message copied' });
+  }
+
+  const urls = new Set(splitMessageText(message.text).flatMap(({ url }) => url ?? []));
+  const needsConnection = !isOnline && !message.sendStatus;
+  return [
+    ...[...urls].map((url) => ({ title: `Open ${url}`, icon: 'open-in-new', onPress: () => openUrl(url) })),
+    { title: 'Copy text', icon: 'content-copy', isDisabled: plainText === '', onPress: copyText },
+    canDelete && {
+      title: 'Delete message',
+      subtitle: needsConnection && 'Needs a connection',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      isDisabled: needsConnection,
+      onPress: () => onDelete(message),
+    },
+  ];
+}
+
+/** The actions on `message`. The menu is closed while that is null. */
+export function MessageMenu({ message, onClose }) {
+  const dispatch = useDispatch();
+  const timeZone = useSelector(selectTimeZone);
+  const today = useToday();
+  const authorName = useSelector((state) => selectMemberName(state, message?.authorId));
+  const [messageToDelete, setMessageToDelete] = useState(null);
+  const actions = useMessageActions(message, setMessageToDelete);
+  const [confirmDeletion] = useAsyncAction(() =>
+    dispatch(
+      messageToDelete.sendStatus ? removeFromOutbox(messageToDelete.id) : deleteMessage(messageToDelete),
+    ),
+  );
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={message !== null}
+        title={message && `${authorName}, ${formatInstant(message.createdAt, { timeZone, today })}`}
+        actions={actions}
+        onClose={onClose}
+      />
+      <ConfirmDialog
+        isVisible={messageToDelete !== null}
+        title="Delete this message?"
+        message="It will be removed for everyone."
+        confirmTitle="Delete"
+        isDestructive
+        onConfirm={confirmDeletion}
+        onClose={() => setMessageToDelete(null)}
+      />
+    </>
+  );
+}

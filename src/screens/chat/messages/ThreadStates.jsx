@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button, Column, EmptyState, ScreenBlock, SkeletonList } from '../../../components/ui';
+import { STABLE_CHANNEL } from '../../../domain/chat/channels';
+import { selectChannelCursor } from '../../../store/chat/selectors';
+import { selectChannelName } from '../../../store/chat/textSelectors';
+import { selectIsOnline } from '../../../store/session/selectors';
+
+const EARLIER_TITLE_BY_STATUS = {
+  idle: 'Show earlier messages',
+  loading: 'Loading earlier messages',
+  failed: 'That didn’t load. Retry',
+  offline: 'Earlier messages need a connection',
+};
+
+export function EarlierMessagesButton({ status, loadEarlier }) {
+  return (
+    status !== 'complete' && (
+      <Button
+        title={EARLIER_TITLE_BY_STATUS[status]}
+        variant="plain"
+        isCompact
+        isLoading={status === 'loading'}
+        isDisabled={status === 'offline'}
+        onPress={loadEarlier}
+      />
+    )
+  );
+}
+
+export function NoMessages({ channel }) {
+  const isOnline = useSelector(selectIsOnline);
+  const isLoaded = useSelector((state) => selectChannelCursor(state, channel) !== undefined);
+  const name = useSelector((state) => selectChannelName(state, channel));
+
+  if (isLoaded) {
+    const prompt = channel === STABLE_CHANNEL ? 'Say hello to the team.' : `Share the latest about ${name}.`;
+    return <EmptyState title="No messages yet" message={`${prompt} Type @ to get someone’s attention.`} />;
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="neutral"
+        title="Not on this phone yet"
+        message="This thread will load as soon as you have a signal."
+      />
+    );
+  }
+  return (
+    <Column isFlexible style={styles.skeleton}>
+      <ScreenBlock>
+        <SkeletonList imageSize={30} />
+      </ScreenBlock>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { justifyContent: 'flex-end', overflow: 'hidden' } });

@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { InboxRow } from '../../components/notifications/InboxRow';
+import { IconTile } from '../../components/ui';
+import { getNotificationTarget } from '../../domain/notifications/notifications';
+import { joinDetails } from '../../domain/text/format';
+import { openNotification } from '../../store/notifications/thunks';
+import { selectStableId, selectStables } from '../../store/session/selectors';
+
+const TILE_BY_TYPE = {
+  mention: { icon: 'at', tone: 'primary' },
+  task: { icon: 'checkbox-marked-circle-outline', tone: 'info' },
+  alert: { icon: 'alert-outline', tone: 'danger' },
+  enquiry: { icon: 'tag-outline', tone: 'accent' },
+};
+
+export const NotificationRow = memo(function NotificationRow({ notification }) {
+  const { stableId, type, title, body, read, createdAt } = notification;
+  const dispatch = useDispatch();
+  const otherStableName = useSelector(
+    (state) => stableId !== selectStableId(state) && selectStables(state)[stableId]?.name,
+  );
+  return (
+    <InboxRow
+      title={title}
+      subtitle={joinDetails([otherStableName, body])}
+      leading={<IconTile {...TILE_BY_TYPE[type]} />}
+      receivedAt={createdAt}
+      isUnread={!read}
+      onPress={() => dispatch(openNotification(getNotificationTarget(notification)))}
+    />
+  );
+});

@@ -1,0 +1,19 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { buildContactEntry, sortContactEntries } from '../../domain/contacts/search';
+import { selectRecord, selectRecords } from '../records/selectors';
+
+const getContactEntry = weakMapMemoize(buildContactEntry);
+
+export const selectContact = (state, contactId) => selectRecord(state, 'contacts', contactId);
+export const selectContacts = (state) => selectRecords(state, 'contacts');
+
+/** Returns each contact with its search keys, in name order. */
+export const selectContactEntries = createSelector([selectContacts], (contacts) =>
+  sortContactEntries(contacts.map((contact) => getContactEntry(contact))),
+);
+
+export const selectHorseContacts = createSelector(
+  [selectContactEntries, (_state, horseId) => horseId],
+  (entries, horseId) =>
+    entries.map(({ contact }) => contact).filter(({ horseIds }) => horseIds.includes(horseId)),
+);

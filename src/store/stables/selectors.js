@@ -1,0 +1,16 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { sortByKey } from '../../domain/arrays';
+import { toSortKey } from '../../domain/text/search';
+import { selectMemberships, selectStables } from '../session/selectors';
+
+/** Returns the user's stables in name order, each with the user's `role` in it. */
+export const selectUserStables = createSelector([selectStables, selectMemberships], (stables, memberships) =>
+  sortByKey(
+    Object.values(stables).map((stable) => ({ ...stable, role: memberships[stable.id].role })),
+    ({ name }) => toSortKey(name),
+  ),
+);
+
+export const selectOwnedStables = createSelector([selectUserStables], (stables) =>
+  stables.filter(({ role }) => role === 'owner'),
+);
