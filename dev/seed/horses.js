@@ -1,6 +1,10 @@
+import { getHorseScope } from '../../src/domain/media/scopes';
+import { copyAncestorNames } from '../../src/domain/pedigree/edits';
 import { foldText } from '../../src/domain/text/search';
 import { getYear } from '../../src/domain/time/calendar';
 import { seedRecords } from './emulatorAdmin';
+import { seedNotes, seedTack } from './horseProfiles';
+import { seedPhoto } from './photos';
 
 // Name, sex, age in years, colour, breed, height in cm, sire, dam, damsire. A horse's id is its lower-case name.
 const HORSE_ROWS = [
@@ -19,6 +23,37 @@ const HORSE_ROWS = [
   ['Monty', 'gelding', 24, 'Black', 'Welsh Cob', 150, null, null, null],
   ['Zoë', 'mare', 5, 'Bay', 'Selle Français', 160, 'Émir du Val', 'Ondine', 'Kannan'],
 ];
+
+const ANCESTOR_NAMES_BY_ID = {
+  bella: {
+    ss: 'Capitol I',
+    sd: 'B-Estelle',
+    dd: 'Karina',
+    sss: 'Capitano',
+    ssd: 'Folia',
+    sds: 'Lord',
+    sdd: 'Rosa',
+    dss: 'Furioso II',
+    dsd: 'Gogo Moeve',
+    dds: 'Lord',
+  },
+  casimir: {
+    ss: 'Clearway',
+    sd: 'Korea',
+    dd: 'Nordica',
+    sss: 'Capitol I',
+    ssd: 'Wodka II',
+    sds: 'Caletto II',
+    sdd: 'Valeska',
+    dss: 'Calypso II',
+    dsd: 'Gofine',
+    dds: 'Landgraf I',
+    ddd: 'Elbe',
+  },
+};
+
+// Every other horse has one photo. A photo's id is the horse's id and its index, as in "bella-0".
+const PHOTO_COUNT_BY_ID = { bella: 3, casimir: 4, finnegan: 0 };
 
 const EXTRA_FIELDS_BY_ID = {
   bella: {
@@ -59,14 +94,28 @@ function buildHorseFields(
     ...(sireName ? { dateOfBirth: `${birthYear}-0${4 + (index % 3)}-${14 + index}` } : { birthYear }),
     stallName: `${index < 8 ? 'A' : 'B'}${(index % 8) + 1}`,
     microchip: String(528210004512377 + index * 1013),
+    ancestorNames: ANCESTOR_NAMES_BY_ID[id],
+    photoIds: Array.from({ length: PHOTO_COUNT_BY_ID[id] ?? 1 }, (_, photoIndex) => `${id}-${photoIndex}`),
     ...EXTRA_FIELDS_BY_ID[id],
   };
 }
 
-export function seedHorses({ stableId, today }) {
-  return seedRecords(
-    stableId,
+function seedHorsePhotos({ stableId, accounts }, { id: horseId, colour, photoIds }) {
+  const owner = { stableId, scope: getHorseScope(horseId), authorId: accounts.manager.id };
+  return Promise.all(photoIds.map((id, poseIndex) => seedPhoto({ ...owner, id, colour, poseIndex })));
+}
+
+export async function seedHorses(demo) {
+  const horses = HORSE_ROWS.map((row, index) => buildHorseFields(row, index, demo.today));
+  const getHorse = (horseId) => horses.find(({ id }) => id === horseId);
+  await seedRecords(
+    demo.stableId,
     'horses',
-    HORSE_ROWS.map((row, index) => buildHorseFields(row, index, today)),
+    horses.map((horse) => ({ ...horse, ...copyAncestorNames(horse, getHorse) })),
   );
+  await Promise.all([
+    ...horses.map((horse) => seedHorsePhotos(demo, horse)),
+    seedTack(demo),
+    seedNotes(demo),
+  ]);
 }

@@ -1,5 +1,7 @@
 import { seedStable } from '../../seed/emulatorAdmin';
 import { openHorse } from '../steps';
+import { HORSE_PROFILE_SCENES } from './horseProfile';
+import { MEDIA_SCENES } from './media';
 
 export const HORSE_SCENES = [
   { name: 'horses/list', isMainState: true, play: (app) => app.openTab('Horses') },
@@ -23,9 +25,9 @@ export const HORSE_SCENES = [
       await app.press('Filters');
     },
   },
-  { name: 'horses/overview', play: (app) => openHorse(app, 'Bella') },
   {
     name: 'horses/edit',
+    isMainState: true,
     async play(app) {
       await openHorse(app, 'Bella');
       await app.press('Edit horse');
@@ -42,4 +44,23 @@ export const HORSE_SCENES = [
       await app.press('Cancel');
     },
   },
+  {
+    name: 'horses/edit-pedigree',
+    async play(app) {
+      await openHorse(app, 'Juniper');
+      await app.press('Edit horse');
+      await app.fillField('Sire', 'Gat');
+      await app.scrollToText('Linked to');
+    },
+  },
+  {
+    name: 'horses/edit-tack',
+    async play(app) {
+      await openHorse(app, 'Ember');
+      await app.press('Edit horse');
+      await app.scrollToText('Copy from another horse');
+    },
+  },
+  ...HORSE_PROFILE_SCENES,
+  ...MEDIA_SCENES,
 ];

@@ -1,3 +1,18 @@
+import { z } from 'zod';
+import { idSchema } from '../../../src/domain/records/fieldSchemas';
+import { isManager, isStaff } from '../../../src/domain/team/roles';
+import { defineCallable } from '../common/callable';
+import { defineRecordTrigger } from '../common/recordTrigger';
+import { releaseAttachment } from '../media/releaseMedia';
+import { removeNote, setNotePinned } from './moderation';
+
+const noteLocationSchema = z.object({ stableId: idSchema, noteId: idSchema });
+const pinSchema = noteLocationSchema.extend({ pinned: z.boolean(), isAlert: z.boolean().default(false) });
+
 export function createNoteFunctions() {
-  return {};
+  return {
+    setNotePinned: defineCallable({ schema: pinSchema, isAllowed: isStaff }, setNotePinned),
+    removeNote: defineCallable({ schema: noteLocationSchema, isAllowed: isManager }, removeNote),
+    releaseNotePhoto: defineRecordTrigger({ collection: 'notes' }, releaseAttachment),
+  };
 }

@@ -1,16 +1,18 @@
-import { View } from 'react-native';
-import { createStyles } from '../../theme/theme';
+import { useSelector } from 'react-redux';
+import { selectHorsePhotos } from '../../store/media/selectors';
+import { useTheme } from '../../theme/theme';
+import { MediaImage } from '../media/MediaImage';
 import { Logo } from '../ui';
 
-/** The square picture of a horse in a row. */
-export function HorseThumbnail({ size = 72 }) {
+/** The cover photo of a horse in a row, or the logo if it has none. */
+export function HorseThumbnail({ horseId, size = 72 }) {
+  const { colors } = useTheme();
+  const cover = useSelector((state) => selectHorsePhotos(state, horseId)[0]);
   return (
-    <View style={[useStyles().thumbnail, { width: size, height: size, borderRadius: size * 0.22 }]}>
-      <Logo size={size * 0.55} />
-    </View>
+    <MediaImage
+      media={cover}
+      placeholder={<Logo size={size * 0.55} />}
+      style={{ width: size, height: size, borderRadius: size * 0.22, backgroundColor: colors.primaryMuted }}
+    />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  thumbnail: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryMuted },
-}));

@@ -5,7 +5,10 @@ import {
   makeRequiredTextInput,
   makeTextInput,
 } from '../forms/inputSchemas';
-import { dateSchema, makeEnum } from '../records/fieldSchemas';
+import { mediaDraftsSchema } from '../media/schema';
+import { ancestorNameSchema } from '../pedigree/formSchema';
+import { dateSchema, makeEnum, optionalIdSchema } from '../records/fieldSchemas';
+import { tackRowSchema, toTackRow } from '../tack/formSchema';
 import { getYear } from '../time/calendar';
 import { parseHeight } from './height';
 import { formatMicrochip, normaliseMicrochip } from './microchip';
@@ -13,14 +16,17 @@ import {
   getDependentHorseFields,
   HORSE_STATUS_LABELS,
   MAX_HORSE_NAME_LENGTH,
+  MAX_PHOTO_COUNT,
   MAX_REGISTRATION_COUNT,
+  MIN_BIRTH_YEAR,
   SEX_LABELS,
 } from './schema';
 import { parseTags } from './tags';
 
 export const REGISTRATION_BODIES = ['UELN', 'FEI', 'Passport', 'Studbook'];
+export const PHOTO_LIMIT_MESSAGE = `A horse can have up to ${MAX_PHOTO_COUNT} photos.`;
 
-const MIN_BIRTH_YEAR = 1900;
+const ACTIVE_CYCLE_MESSAGE = 'This mare has an active breeding cycle. Close it before you change her sex.';
 
 function parseBirthYear(text, today) {
   const year = Number(text);
@@ -41,11 +47,14 @@ const registrationsSchema = z
   .transform((registrations) => registrations.filter(({ number }) => number !== ''));
 
 /** Returns the schema that turns the values of Horse Edit into horse fields. `today` bounds the birth. */
-export function createHorseFormSchema(today) {
+export function createHorseFormSchema(today, { hasActiveCycle } = {}) {
   return z
     .object({
       name: makeRequiredTextInput(MAX_HORSE_NAME_LENGTH, 'Enter the horse’s name.'),
-      sex: makeEnum(SEX_LABELS, 'Choose mare, stallion or gelding.'),
+      sex: makeEnum(SEX_LABELS, 'Choose mare, stallion or gelding.').refine(
+        (sex) => sex === 'mare' || !hasActiveCycle,
+        ACTIVE_CYCLE_MESSAGE,
+      ),
       status: makeEnum(HORSE_STATUS_LABELS),
       breedingOnly: z.boolean(),
       dateOfBirth: dateSchema
@@ -59,16 +68,33 @@ export function createHorseFormSchema(today) {
       stallName: makeOptionalTextInput(60),
       microchip: z.string().transform(normaliseMicrochip).pipe(makeOptionalTextInput(40)),
       registrationNumbers: registrationsSchema,
-      sireName: makeOptionalTextInput(MAX_HORSE_NAME_LENGTH),
-      damName: makeOptionalTextInput(MAX_HORSE_NAME_LENGTH),
-      damsireName: makeOptionalTextInput(MAX_HORSE_NAME_LENGTH),
+      sireName: ancestorNameSchema,
+      damName: ancestorNameSchema,
+      damsireName: ancestorNameSchema,
+      sireId: optionalIdSchema,
+      damId: optionalIdSchema,
+      ancestorNames: z.record(z.string(), z.string()),
       tags: makeParsedInput(parseTags).transform((tags) => tags ?? []),
+      photoIds: z.array(z.string()).max(MAX_PHOTO_COUNT, PHOTO_LIMIT_MESSAGE),
+      mediaDrafts: mediaDraftsSchema,
+      tackRows: z.array(tackRowSchema),
     })
     .transform((fields) => ({ ...fields, ...getDependentHorseFields(fields) }));
 }
 
+export function toPedigreeFormValues(horse) {
+  return {
+    sireName: horse.sireName ?? '',
+    damName: horse.damName ?? '',
+    damsireName: horse.damsireName ?? '',
+    sireId: horse.sireId ?? null,
+    damId: horse.damId ?? null,
+    ancestorNames: horse.ancestorNames ?? {},
+  };
+}
+
 /** Returns the initial values of Horse Edit. `horse` is empty or partial for a new horse. */
-export function toHorseFormValues(horse) {
+export function toHorseFormValues(horse, tackItems = []) {
   return {
     name: horse.name ?? '',
     sex: horse.sex ?? null,
@@ -82,9 +108,10 @@ export function toHorseFormValues(horse) {
     stallName: horse.stallName ?? '',
     microchip: formatMicrochip(horse.microchip ?? ''),
     registrationNumbers: horse.registrationNumbers ?? [],
-    sireName: horse.sireName ?? '',
-    damName: horse.damName ?? '',
-    damsireName: horse.damsireName ?? '',
+    ...toPedigreeFormValues(horse),
     tags: (horse.tags ?? []).join(', '),
+    photoIds: horse.photoIds ?? [],
+    mediaDrafts: [],
+    tackRows: tackItems.map(toTackRow),
   };
 }

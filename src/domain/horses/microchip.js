@@ -20,3 +20,8 @@ export function getMicrochipWarning(text, otherHorses) {
   }
   return USUAL_MICROCHIP_PATTERN.test(microchip) ? null : 'Most microchips have 15 digits. Check this one.';
 }
+
+/** A UELN of 15 digits is grouped like a microchip. Any other number keeps the form in which it was typed. */
+export function formatRegistrationNumber(number) {
+  return /^\d{15}$/.test(number) ? formatMicrochip(number) : number;
+}

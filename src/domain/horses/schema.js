@@ -18,6 +18,7 @@ export const HORSE_STATUS_LABELS = {
   retired: 'Retired',
 };
 
+export const MIN_BIRTH_YEAR = 1900;
 export const MAX_HORSE_NAME_LENGTH = 60;
 export const MAX_PHOTO_COUNT = 50;
 export const MAX_TAG_COUNT = 30;

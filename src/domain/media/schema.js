@@ -21,3 +21,13 @@ export const mediaSchema = z.object({
   uploadState: z.enum(['pending', 'uploaded', 'failed']).default('pending'),
   createdAt: instantSchema,
 });
+
+/** The `mediaDrafts` value of a form, which is not user input (see drafts.js). */
+export const mediaDraftsSchema = z.array(z.looseObject({ id: z.string() }));
+
+export const MEDIA_KIND_LABELS = { photo: 'Photo', video: 'Video' };
+
+/** Returns "Photo 2" for the second item of a list. */
+export function formatMediaLabel({ kind }, index) {
+  return `${MEDIA_KIND_LABELS[kind]} ${index + 1}`;
+}

@@ -1,4 +1,5 @@
 import { getSharedHorseScope } from '../records/scopes';
+import { getDependentNoteFields } from './notes';
 import { noteSchema } from './schema';
 
 export const notes = {
@@ -6,6 +7,7 @@ export const notes = {
   getScope: getSharedHorseScope,
   tombstoneFields: ['horseId', 'authorId'],
   partitionField: 'horseId',
+  getDependentFields: getDependentNoteFields,
   getTitle: () => 'this note',
   displayFields: { text: { label: 'Note' }, pinned: { label: 'Pinned' }, isAlert: { label: 'Alert' } },
 };

@@ -1,6 +1,18 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { sortNotes } from '../../domain/notes/notes';
 import { selectPartitionRecords } from '../records/selectors';
 
-/** Returns a note that is an alert on `horseId`, or undefined. */
+/** Returns the notes of `horseId`: pinned first, then newest first. */
+export const selectHorseNotes = createSelector(
+  [(state, horseId) => selectPartitionRecords(state, 'notes', horseId)],
+  sortNotes,
+);
+
+export const selectPinnedNotes = createSelector([selectHorseNotes], (notes) =>
+  notes.filter(({ pinned }) => pinned),
+);
+
+/** Returns the newest note that is an alert on `horseId`, or undefined. */
 export function selectHorseAlert(state, horseId) {
-  return selectPartitionRecords(state, 'notes', horseId).find((note) => note.isAlert);
+  return selectPinnedNotes(state, horseId).find((note) => note.isAlert);
 }

@@ -1,57 +1,114 @@
 import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { HorseBadges } from '../../../components/horses/HorseBadges';
+import { MissingRecordScreen } from '../../../components/MissingRecordScreen';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
-import {
-  Column,
-  IconButton,
-  NavigationBar,
-  Screen,
-  ScreenHeader,
-  ScreenScrollView,
-  TabStrip,
-} from '../../../components/ui';
-import { UnavailableScreen } from '../../../components/UnavailableScreen';
+import { Column, NavigationBar, Row, Screen, TabStrip, Text } from '../../../components/ui';
 import { formatShortPedigree } from '../../../domain/horses/summary';
 import { joinDetails } from '../../../domain/text/format';
 import { selectHorse } from '../../../store/horses/selectors';
-import { selectIsStaff, selectMembership } from '../../../store/session/selectors';
+import { selectMembership } from '../../../store/session/selectors';
+import { createStyles } from '../../../theme/theme';
+import { HorseActions } from './HorseActions';
 import { HORSE_TABS } from './horseTabs';
+import { PhotoHeader } from './PhotoHeader';
+import { useCollapsingHeader } from './useCollapsingHeader';
 
-export function HorseDetailScreen({ navigation, route }) {
-  const { horseId, initialTab = 'overview' } = route.params;
-  const horse = useSelector((state) => selectHorse(state, horseId));
+function HorseTitle({ horse, onLayout }) {
+  const styles = useStyles();
+  const subtitle = joinDetails([formatShortPedigree(horse), horse.breed]);
+  return (
+    <View onLayout={onLayout} style={styles.titleBlock}>
+      <Row gap="xs" isWrapping>
+        <Text variant="largeTitle" role="heading" maxFontSizeMultiplier={1.4} style={styles.name}>
+          {horse.name}
+        </Text>
+        <HorseBadges horse={horse} />
+      </Row>
+      {subtitle !== '' && <Text color="textMuted">{subtitle}</Text>}
+    </View>
+  );
+}
+
+function HorseProfile({ horse, initialTab }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const membership = useSelector(selectMembership);
-  const isStaff = useSelector(selectIsStaff);
   const [tabValue, setTabValue] = useState(initialTab);
-
-  if (!horse) {
-    return <UnavailableScreen recordName="horse" />;
-  }
-
   const tabs = HORSE_TABS.filter(({ isAllowed }) => !isAllowed || isAllowed(membership));
   const tab = tabs.find(({ value }) => value === tabValue) ?? tabs[0];
+  const { scrollRef, isCollapsed, isPhotoHidden, ...header } = useCollapsingHeader({
+    tabValue,
+    shouldExpand: tab === tabs[0],
+  });
+  // One copy scrolls with the header, and another takes over under the bar.
+  const tabStrip = <TabStrip options={tabs} value={tab.value} onChange={setTabValue} />;
+
   return (
-    <Screen>
-      <NavigationBar>
-        {isStaff && (
-          <IconButton
-            icon="pencil-outline"
-            label="Edit horse"
-            onPress={() => navigation.navigate('HorseEdit', { horseId })}
+    <Screen hasTopInset={false}>
+      <Column isFlexible>
+        <View style={styles.overlay}>
+          <View style={[{ paddingTop: insets.top }, isPhotoHidden && styles.solidBar]}>
+            <NavigationBar title={isCollapsed && horse.name} titleVariant="horseName">
+              <HorseActions horse={horse} isCompact={isCollapsed} />
+            </NavigationBar>
+          </View>
+          <View aria-hidden={!isCollapsed} style={!isCollapsed && styles.hidden}>
+            {tabStrip}
+          </View>
+        </View>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onScroll={header.handleScroll}
+        >
+          <PhotoHeader
+            horseId={horse.id}
+            width={header.photoWidth}
+            height={header.photoHeight}
+            barHeight={header.barHeight}
           />
-        )}
-      </NavigationBar>
-      <ScreenHeader title={horse.name} subtitle={joinDetails([formatShortPedigree(horse), horse.breed])}>
-        <HorseBadges horse={horse} />
-      </ScreenHeader>
-      <Column gap="md" isFlexible>
-        <TabStrip options={tabs} value={tab.value} onChange={setTabValue} />
-        <ScreenScrollView>
-          <SyncBanner isInline />
-          <tab.component horseId={horseId} />
-        </ScreenScrollView>
+          <HorseTitle horse={horse} onLayout={header.handleTitleLayout} />
+          <View style={{ minHeight: header.contentMinHeight, paddingBottom: insets.bottom }}>
+            <View aria-hidden={isCollapsed}>{tabStrip}</View>
+            <View style={styles.content}>
+              <SyncBanner isInline />
+              <tab.component horseId={horse.id} onSelectTab={setTabValue} />
+            </View>
+          </View>
+        </ScrollView>
       </Column>
     </Screen>
   );
 }
+
+/** Route parameters: `{ horseId, initialTab? }`. */
+export function HorseDetailScreen({ route }) {
+  const { horseId, initialTab } = route.params;
+  const horse = useSelector((state) => selectHorse(state, horseId));
+  return horse ? (
+    <HorseProfile key={`${horseId}/${initialTab}`} horse={horse} initialTab={initialTab} />
+  ) : (
+    <MissingRecordScreen collection="horses" recordName="horse" />
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  solidBar: { backgroundColor: colors.background },
+  hidden: { height: 0, overflow: 'hidden' },
+  titleBlock: {
+    marginTop: -radii.card,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.background,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxl },
+}));

@@ -21,6 +21,11 @@ export function HorsesEmptyState() {
       message="Keep pedigree, tack, feed and notes together, where the whole team can find them."
     >
       <Button title="Add a horse" icon="plus" onPress={() => navigation.navigate('HorseEdit')} />
+      <Button
+        title="Import from a spreadsheet"
+        variant="plain"
+        onPress={() => navigation.navigate('HorseImport')}
+      />
     </EmptyState>
   );
 }

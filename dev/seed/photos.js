@@ -1,0 +1,87 @@
+import sharp from 'sharp';
+import { encodeVariant } from '../../src/domain/media/encoding';
+import { PHOTO_MIME_TYPE } from '../../src/domain/media/limits';
+import { buildRemoteId } from '../../src/domain/media/remoteIds';
+import { parseScope } from '../../src/domain/media/scopes';
+import { buildHorseSceneSvg } from '../../src/theme/horseScene';
+import { createFakeObjectStorage } from '../functions/objectStorage';
+import { createRandomId } from './buildRecord';
+import { seedRecords } from './emulatorAdmin';
+
+const PICTURE_SIZE = { width: 1200, height: 900 };
+
+const PALETTE_BY_COLOUR = {
+  Bay: { coatColor: '#6E3B20', legColor: '#1F1713', maneColor: '#1F1713', skyColor: '#F3E6C4' },
+  Black: { coatColor: '#2A2624', maneColor: '#121010', skyColor: '#F2DDBC' },
+  Buckskin: { coatColor: '#C99B5B', legColor: '#2A201A', maneColor: '#2A201A', skyColor: '#EFE3DA' },
+  Chestnut: {},
+  Dun: { coatColor: '#B98F58', legColor: '#3A2B20', maneColor: '#3A2B20', skyColor: '#E9E4D8' },
+  Grey: { coatColor: '#F4F2EC', legColor: '#8E8E92', maneColor: '#B9B9BD', skyColor: '#8FB0C4' },
+  Palomino: { coatColor: '#D9A85F', maneColor: '#F7EEDA', skyColor: '#B9D3E0' },
+};
+
+// Side on, mirrored, head and neck, and mirrored from nearer.
+const POSES = [
+  { viewBox: '10 0 380 285', isMirrored: false },
+  { viewBox: '0 0 400 300', isMirrored: true },
+  { viewBox: '180 66 150 112.5', isMirrored: false },
+  { viewBox: '50 52 300 225', isMirrored: true },
+];
+
+/** Returns a PNG of the horse scene in the coat `colour`. */
+export function drawHorsePicture({ colour = 'Bay', poseIndex = 0 } = {}) {
+  const { viewBox, isMirrored } = POSES[poseIndex];
+  const svg = buildHorseSceneSvg({ ...PALETTE_BY_COLOUR[colour], viewBox });
+  return sharp(Buffer.from(svg))
+    .resize(PICTURE_SIZE)
+    .flop(isMirrored)
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+}
+
+/** Encodes `image`, a Buffer or a path, as the app would. Resolves to `{ bytes, mimeType, byteCount }`. */
+export async function encodePhoto(image, variant) {
+  async function encodeJpeg({ width, height, quality }) {
+    const bytes = await sharp(image)
+      .resize(width, height)
+      .jpeg({ quality: Math.round(quality * 100) })
+      .toBuffer();
+    return { bytes, mimeType: PHOTO_MIME_TYPE, byteCount: bytes.length };
+  }
+  return encodeVariant({ variant, sourceSize: await sharp(image).metadata(), encodeJpeg });
+}
+
+/** Stores a file on the media server for `owner`, which is `{ stableId, scope, authorId }`. Returns its remote id. */
+export async function seedFile(owner, { bytes, mimeType }) {
+  const remoteId = buildRemoteId({ ...owner, randomId: createRandomId() });
+  const url = await createFakeObjectStorage().createUploadUrl(remoteId, {
+    mimeType,
+    byteCount: bytes.length,
+  });
+  await fetch(url, { method: 'PUT', headers: { 'Content-Type': mimeType }, body: bytes });
+  return remoteId;
+}
+
+/** Seeds an uploaded photo of `image`, or else of the horse scene, and returns its media id. */
+export async function seedPhoto({ id, stableId, scope, authorId, image, colour, poseIndex }) {
+  const source = image ?? (await drawHorsePicture({ colour, poseIndex }));
+  const { width, height } = await sharp(source).metadata();
+  const seedVariant = async (variant) =>
+    seedFile({ stableId, scope, authorId }, await encodePhoto(source, variant));
+  const [media] = await seedRecords(stableId, 'media', [
+    {
+      id,
+      kind: 'photo',
+      scope,
+      horseId: parseScope(scope).horseId,
+      authorId,
+      remoteId: await seedVariant('display'),
+      thumbnailRemoteId: await seedVariant('thumbnail'),
+      width,
+      height,
+      uploadState: 'uploaded',
+      createdAt: Date.now(),
+    },
+  ]);
+  return media.id;
+}
