@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { MediaImage } from '../../components/media/MediaImage';
+import { QueuedBadge } from '../../components/sync/QueuedBadge';
+import { Button, CardList, Column, ListRow, Logo, Row, Text, Touchable } from '../../components/ui';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { createStyles } from '../../theme/theme';
+import { EnquiryRow } from './EnquiryRow';
+import { ListingStatusBadge } from './ListingStatusBadge';
+import { shareListing } from './shareListing';
+import { useListingSummary } from './useListingSummary';
+
+const MAX_ENQUIRY_COUNT = 3;
+
+/** The cover photo across the top of a card, with the listing's status on it. */
+export function ListingCover({ listing, cover, isFullSize }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <MediaImage
+        media={cover}
+        isFullSize={isFullSize}
+        placeholder={<Logo size={72} />}
+        style={styles.cover}
+      />
+      <Row gap="xs" style={styles.coverBadges}>
+        <ListingStatusBadge status={listing.status} />
+        <QueuedBadge recordId={listing.id} />
+      </Row>
+    </View>
+  );
+}
+
+function PublishedHeader({ listing, summary: { horseName, caption, cover }, onPress }) {
+  const styles = useStyles();
+  const [openShareSheet] = useAsyncAction(() => shareListing({ horseName, url: listing.publicUrl }));
+  return (
+    <View>
+      <Touchable onPress={onPress}>
+        <ListingCover listing={listing} cover={cover} />
+        <View style={styles.publishedTitle}>
+          <Text variant="horseName" numberOfLines={2}>
+            {horseName}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        </View>
+      </Touchable>
+      <Button
+        title="Share"
+        label={`Share ${horseName}`}
+        icon="export-variant"
+        variant="tonal"
+        isCompact
+        onPress={openShareSheet}
+        style={styles.shareButton}
+      />
+    </View>
+  );
+}
+
+function CompactHeader({ listing, summary: { horseName, caption, cover }, onPress }) {
+  const styles = useStyles();
+  return (
+    <ListRow
+      title={horseName}
+      titleVariant="horseName"
+      subtitle={caption}
+      leading={<MediaImage media={cover} placeholder={<Logo size={36} />} style={styles.thumbnail} />}
+      trailing={
+        <Column gap="xs" align="flex-end">
+          <ListingStatusBadge status={listing.status} />
+          <QueuedBadge recordId={listing.id} />
+        </Column>
+      }
+      hasChevron={false}
+      onPress={onPress}
+      style={styles.compactRow}
+    />
+  );
+}
+
+/** A listing with its latest enquiries. Once it is off the market, only unread ones show. */
+export const ListingCard = memo(function ListingCard({ listing }) {
+  const navigation = useNavigation();
+  const summary = useListingSummary(listing);
+  const { enquiries } = summary;
+  const isPublished = listing.status === 'published';
+  const visibleEnquiries = enquiries.filter(({ read }) => isPublished || !read).slice(0, MAX_ENQUIRY_COUNT);
+  const Header = isPublished ? PublishedHeader : CompactHeader;
+  const openListing = () => navigation.navigate('ListingDetail', { listingId: listing.id });
+
+  return (
+    <CardList>
+      <Header listing={listing} summary={summary} onPress={openListing} />
+      {visibleEnquiries.map((enquiry) => (
+        <EnquiryRow key={enquiry.id} enquiry={enquiry} />
+      ))}
+      {visibleEnquiries.length > 0 && enquiries.length > visibleEnquiries.length && (
+        <ListRow title={`All ${enquiries.length} enquiries`} titleColor="primary" onPress={openListing} />
+      )}
+    </CardList>
+  );
+});
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  cover: {
+    width: '100%',
+    aspectRatio: 1.65,
+    borderTopLeftRadius: radii.card - 1,
+    borderTopRightRadius: radii.card - 1,
+    backgroundColor: colors.primaryMuted,
+  },
+  coverBadges: { position: 'absolute', top: 10, left: 10 },
+  publishedTitle: { minHeight: 68, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: 124 },
+  shareButton: { position: 'absolute', right: 14, bottom: spacing.md },
+  compactRow: { paddingHorizontal: 10, paddingVertical: 10 },
+  thumbnail: { width: 64, height: 64, borderRadius: radii.control, backgroundColor: colors.primaryMuted },
+}));

@@ -1,0 +1,62 @@
+import { getListingScope } from '../../domain/media/scopes';
+import { buildCreate, buildDelete, buildUpdate, markOptional } from '../../domain/records/changes';
+import { selectHorseName } from '../horses/selectors';
+import { saveEditWithMedia } from '../media/thunks';
+import { saveEdit } from '../mutations/thunks';
+import { selectStableId } from '../session/selectors';
+import { selectEnquiry } from './selectors';
+
+function formatLabel(state, verb, horseId) {
+  return `${verb} the listing for ${selectHorseName(state, horseId)}`;
+}
+
+/** Saves `fields` over `baseRecord`, or as a new draft for `horseId`. Returns the listing's id. */
+export function saveListing({ horseId, baseRecord, fields: { mediaDrafts, ...fields } }) {
+  return (dispatch, getState, { createId }) => {
+    const change = baseRecord
+      ? buildUpdate('saleListings', baseRecord, fields)
+      : buildCreate('saleListings', createId(), { ...fields, horseId, createdAt: Date.now() });
+    dispatch(
+      saveEditWithMedia({
+        label: formatLabel(getState(), baseRecord ? 'Edit' : 'Add', horseId),
+        changes: [change],
+        drafts: mediaDrafts,
+        scope: getListingScope(change.id),
+      }),
+    );
+    return change.id;
+  };
+}
+
+export function deleteListing(listing) {
+  return (dispatch, getState) => {
+    const label = formatLabel(getState(), 'Delete', listing.horseId);
+    dispatch(saveEdit({ label, changes: [buildDelete('saleListings', listing)] }));
+  };
+}
+
+function callStableFunction(name, parameters) {
+  return (_dispatch, getState, { callFunction }) =>
+    callFunction(name, { stableId: selectStableId(getState()), ...parameters });
+}
+
+/** Resolves to `{ url }`. */
+export const publishListing = (listingId, isBreedingOnlyConfirmed) =>
+  callStableFunction('publishListing', { listingId, isBreedingOnlyConfirmed });
+export const withdrawListing = (listingId) => callStableFunction('withdrawListing', { listingId });
+export const markListingSold = (listingId) => callStableFunction('markListingSold', { listingId });
+
+export function setEnquiryRead(enquiryId, read) {
+  return (dispatch, getState) => {
+    const enquiry = selectEnquiry(getState(), enquiryId);
+    const label = `Mark the enquiry from ${enquiry.name} ${read ? 'read' : 'unread'}`;
+    dispatch(saveEdit({ label, changes: [markOptional(buildUpdate('enquiries', enquiry, { read }))] }));
+  };
+}
+
+export function deleteEnquiry(enquiry) {
+  return saveEdit({
+    label: `Delete the enquiry from ${enquiry.name}`,
+    changes: [buildDelete('enquiries', enquiry)],
+  });
+}
