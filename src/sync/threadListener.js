@@ -1,3 +1,4 @@
+import { canReadChannel } from '../domain/chat/channels';
 import { buildLatestMessagesQuery, buildMessageDeltaQuery, MESSAGE_PAGE_SIZE } from '../domain/chat/queries';
 import { parseRecords } from '../domain/records/records';
 import { listAbsentIds } from '../domain/records/retention';
@@ -65,10 +66,15 @@ function listenToChannel({ store, database, stableId, channel, onError }) {
   };
 }
 
+function selectReadableOpenChannel(state) {
+  const channel = selectOpenChannel(state);
+  return channel && canReadChannel(selectRestrictedMembership(state), channel) ? channel : null;
+}
+
 /** Keeps the messages of the open chat thread live. */
 export function startThreadListener({ store, services: { database } }) {
   return watchState(store, selectRestrictedMembership, ({ stableId }) =>
-    watchState(store, selectOpenChannel, (channel) =>
+    watchState(store, selectReadableOpenChannel, (channel) =>
       startWithRetry((onError) => listenToChannel({ store, database, stableId, channel, onError })),
     ),
   );

@@ -9,11 +9,12 @@ function isSameGroup(previousMessage, message) {
   );
 }
 
-/** Returns the id of the first of `messages` by someone else between `lastReadAt` and `openedAt`. */
+/** Returns the id of the first of `messages` between `lastReadAt` and `openedAt` that `userId` has not replied to. */
 export function findFirstUnreadId(messages, { userId, lastReadAt, openedAt }) {
-  return messages.find(
-    ({ authorId, createdAt }) => authorId !== userId && createdAt > lastReadAt && createdAt <= openedAt,
-  )?.id;
+  const lastOwnIndex = messages.findLastIndex(({ authorId }) => authorId === userId);
+  return messages
+    .slice(lastOwnIndex + 1)
+    .find(({ createdAt }) => createdAt > lastReadAt && createdAt <= openedAt)?.id;
 }
 
 /**

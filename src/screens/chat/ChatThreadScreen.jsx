@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
-import { Screen } from '../../components/ui';
+import { Divider, Screen } from '../../components/ui';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { evictEarlierMessages } from '../../store/chat/messageCache';
@@ -31,6 +31,7 @@ function Thread({ channel }) {
   return (
     <Screen>
       <ThreadHeader channel={channel} />
+      <Divider />
       {/* The keyboard covers the composer's padding for the home bar. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.body}>
         <MessageList ref={messageListRef} channel={channel} />

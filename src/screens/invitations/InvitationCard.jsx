@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmButton } from '../../components/ConfirmButton';
-import { Button, CardList, EmptyState, ValueRow } from '../../components/ui';
+import { Button, CardList, Column, EmptyState, ValueRow } from '../../components/ui';
 import { describeExpiry } from '../../domain/team/invitations';
 import { ROLE_LABELS } from '../../domain/team/roles';
 import { formatCount } from '../../domain/text/format';
@@ -17,35 +17,36 @@ export function InvitationCard({ invitation }) {
   const [accept, isAccepting] = useAsyncAction(() => dispatch(acceptInvitation(stableId)));
 
   return (
-    <CardList>
-      <EmptyState
-        isInline
-        title={`Join ${stableName}`}
-        message={`${inviterName} has invited you to the team. The invitation ${expiry}.`}
-      >
-        <Button title="Accept" isLoading={isAccepting} isDisabled={!isOnline} onPress={accept} />
-        <ConfirmButton
-          title="Decline"
-          variant="secondary"
-          isDisabled={!isOnline || isAccepting}
-          dialog={{
-            title: `Decline ${stableName}?`,
-            message: `To join later, you’ll need a new invitation from ${inviterName}.`,
-            confirmTitle: 'Decline invitation',
-            isDestructive: true,
-          }}
-          onConfirm={() => dispatch(declineInvitation(stableId))}
+    <Column gap="md">
+      <CardList>
+        <EmptyState
+          isInline
+          title={`Join ${stableName}`}
+          message={`${inviterName} has invited you to the team. The invitation ${expiry}.`}
         />
-      </EmptyState>
-      <ValueRow label="Your role" value={ROLE_LABELS[role]} />
-      <ValueRow
-        label="You’ll see"
-        value={
-          role === 'limited'
-            ? `${formatCount(sharedHorseCount, 'horse')} and your tasks`
-            : 'Every horse, task and feed'
-        }
+        <ValueRow label="Your role" value={ROLE_LABELS[role]} />
+        <ValueRow
+          label="You’ll see"
+          value={
+            role === 'limited'
+              ? `${formatCount(sharedHorseCount, 'horse')} and your tasks`
+              : 'Every horse, task and feed'
+          }
+        />
+      </CardList>
+      <Button title="Accept" isLoading={isAccepting} isDisabled={!isOnline} onPress={accept} />
+      <ConfirmButton
+        title="Decline"
+        variant="secondary"
+        isDisabled={!isOnline || isAccepting}
+        dialog={{
+          title: `Decline ${stableName}?`,
+          message: `To join later, you’ll need a new invitation from ${inviterName}.`,
+          confirmTitle: 'Decline invitation',
+          isDestructive: true,
+        }}
+        onConfirm={() => dispatch(declineInvitation(stableId))}
       />
-    </CardList>
+    </Column>
   );
 }

@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CardList, Section, SegmentedControl } from '../../components/ui';
 import { toOptions } from '../../domain/forms/inputSchemas';
 import { formatCount } from '../../domain/text/format';
-import { selectUnsentCount } from '../../store/accounts/selectors';
+import { selectUploadCount } from '../../store/media/selectors';
+import { selectQueuedCount } from '../../store/mutations/selectors';
 import { selectPushPermission } from '../../store/notifications/selectors';
 import { requestPushPermission } from '../../store/notifications/thunks';
 import { selectAppearance, setAppearance } from '../../store/slices/preferences';
@@ -15,7 +16,7 @@ export function PhoneSections() {
   const dispatch = useDispatch();
   const appearance = useSelector(selectAppearance);
   const pushPermission = useSelector(selectPushPermission);
-  const unsentCount = useSelector(selectUnsentCount);
+  const unsentCount = useSelector((state) => selectQueuedCount(state) + selectUploadCount(state));
 
   // After the first answer, only the system settings can change the permission.
   const changePushPermission = () =>

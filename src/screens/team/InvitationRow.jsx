@@ -25,14 +25,16 @@ export function InvitationRow({ invitation }) {
   const actions = [
     {
       title: 'Resend invitation',
-      subtitle: `Valid for another ${INVITATION_LIFETIME_DAYS} days`,
+      subtitle: `Gives ${email} another ${INVITATION_LIFETIME_DAYS} days`,
       icon: 'email-sync-outline',
+      isDisabled,
       onPress: resend,
     },
     {
       title: 'Revoke invitation',
       icon: 'email-remove-outline',
       isDestructive: true,
+      isDisabled,
       onPress: () => setOpenModal('revoke'),
     },
   ];
@@ -49,7 +51,6 @@ export function InvitationRow({ invitation }) {
             <IconTile icon="email-outline" tone="accent" />
           )
         }
-        isDisabled={isDisabled}
         onPress={() => setOpenModal('menu')}
       >
         <Button
@@ -64,7 +65,7 @@ export function InvitationRow({ invitation }) {
       </ActionRow>
       <ActionSheet
         isVisible={openModal === 'menu'}
-        title={email}
+        title="Invitation"
         actions={actions}
         onClose={() => setOpenModal(null)}
       />

@@ -54,7 +54,7 @@ export function TeamScreen({ navigation }) {
   );
   const footer = isManager && (
     <ScreenFooter>
-      <OfflineNotice action="Changing the team" />
+      <OfflineNotice action="Inviting" />
       <Button
         title="Invite someone"
         icon="account-plus-outline"

@@ -35,6 +35,12 @@ export function sendMessage(channel, draft) {
     );
 }
 
+/** True when an outbox message is already stored, or its thread no longer exists. */
+function selectIsObsolete(state, { id, stableId, channel }) {
+  const isStored = selectRecordOrTombstone(state, 'messages', id, channel) !== undefined;
+  return stableId === selectStableId(state) && (isStored || !selectIsChannelAvailable(state, channel));
+}
+
 /** Commits the outbox message `messageId`. Rejects after a connection error, when it has to be sent again. */
 export function deliverMessage(messageId) {
   return async (dispatch, getState) => {
@@ -50,8 +56,8 @@ export function deliverMessage(messageId) {
         dispatch(setSendStatus({ messageId, sendStatus: 'retrying' }));
         throw error;
       }
-      const isStored = selectRecordOrTombstone(getState(), 'messages', messageId, message.channel);
-      dispatch(isStored ? removeFromOutbox(messageId) : setSendStatus({ messageId, sendStatus: 'failed' }));
+      const isObsolete = selectIsObsolete(getState(), message);
+      dispatch(isObsolete ? removeFromOutbox(messageId) : setSendStatus({ messageId, sendStatus: 'failed' }));
     }
   };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ActionSheet, ConfirmDialog } from '../../../components/ui';
 import { splitMessageText } from '../../../domain/chat/messageParts';
+import { getShortName } from '../../../domain/text/format';
 import { formatInstant } from '../../../domain/time/format';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToday } from '../../../hooks/useClock';
@@ -70,7 +71,9 @@ export function MessageMenu({ message, onClose }) {
     <>
       <ActionSheet
         isVisible={message !== null}
-        title={message && `${authorName}, ${formatInstant(message.createdAt, { timeZone, today })}`}
+        title={
+          message && `${getShortName(authorName)} · ${formatInstant(message.createdAt, { timeZone, today })}`
+        }
         actions={actions}
         onClose={onClose}
       />

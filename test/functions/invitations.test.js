@@ -1,0 +1,199 @@
+import { seedInvitation } from '../../dev/seed/team';
+import { inviteMember } from '../../functions/src/team/inviteMember';
+import { DAY_MS } from '../../src/domain/time/calendar';
+import {
+  listMails,
+  listServerRecords,
+  readServerRecord,
+  seedAccount,
+  seedMember,
+  seedRecords,
+  seedStable,
+} from '../support/emulatorData';
+import { callAs, createRandomEmail } from '../support/emulatorTeam';
+import { buildHorse } from '../support/factories';
+
+jest.mock('firebase-functions/logger');
+
+let stableId;
+let manager;
+let email;
+
+beforeEach(async () => {
+  ({ stableId, manager } = await seedStable());
+  email = createRandomEmail();
+});
+
+const sendInvitation = (fields) =>
+  callAs(manager, 'inviteMember', { stableId, email, role: 'member', ...fields });
+const listInvitations = () => listServerRecords(stableId, 'invitations');
+
+/** Runs the handler in this process, where `sendMail` can be replaced. */
+function inviteWithTransport(sendMail) {
+  return inviteMember(
+    { stableId, email, role: 'member' },
+    { userId: manager.id, mailTransport: { sendMail } },
+  );
+}
+
+async function seedInvitee({ emailVerified, ...invitationFields } = {}) {
+  await seedInvitation({ stableId, email, invitedBy: manager.id, ...invitationFields });
+  return seedAccount({ displayName: 'Sam Reed', email, emailVerified });
+}
+
+describe('inviteMember', () => {
+  test('mails the normalised address in HTML and text', async () => {
+    await sendInvitation({ email: `  ${email.toUpperCase()} ` });
+
+    expect(listMails(email)).toMatchObject([
+      {
+        subject: 'Anna Keller invited you to Hilltop on Forelock',
+        text: expect.stringContaining('Join Hilltop on Forelock'),
+        html: expect.stringContaining('Join Hilltop on Forelock</h1>'),
+      },
+    ]);
+  });
+
+  test('renews an expired invitation for 14 days instead of adding one', async () => {
+    await seedInvitee({ expiresAt: Date.now() });
+
+    await sendInvitation();
+
+    const invitations = await listInvitations();
+    expect(invitations.map(({ expiresAt }) => Math.round((expiresAt - Date.now()) / DAY_MS))).toEqual([14]);
+  });
+
+  test('keeps the invitation and reports it when the mail fails', async () => {
+    const result = await inviteWithTransport(() => Promise.reject(new Error('SMTP is down')));
+
+    expect(result).toEqual({ isMailSent: false });
+    expect(await listInvitations()).toMatchObject([{ inviteEmail: email, hasMailFailed: true }]);
+  });
+
+  test('refuses the address of a member', async () => {
+    await seedMember(stableId, { email });
+
+    await expect(sendInvitation()).rejects.toThrow('Tom Mercer is already in the team.');
+  });
+
+  test('refuses the 101st invitation of a day', async () => {
+    for (let count = 0; count < 100; count += 1) {
+      await inviteWithTransport(async () => {});
+    }
+
+    await expect(sendInvitation()).rejects.toThrow('You can send up to 100 invitations a day.');
+  });
+});
+
+describe('listInvites', () => {
+  test('describes an invitation to its verified address', async () => {
+    const { invitations } = await callAs(await seedInvitee(), 'listInvites');
+
+    expect(invitations).toMatchObject([
+      { stableId, stableName: 'Hilltop', inviterName: 'Anna Keller', role: 'member' },
+    ]);
+  });
+
+  test('tells an unverified address nothing of the stable', async () => {
+    const invitee = await seedInvitee({ emailVerified: false });
+
+    expect(await callAs(invitee, 'listInvites')).toEqual({ invitations: [], needsVerification: true });
+  });
+
+  test('omits an expired invitation', async () => {
+    const invitee = await seedInvitee({ expiresAt: Date.now() });
+
+    expect(await callAs(invitee, 'listInvites')).toEqual({ invitations: [], needsVerification: false });
+  });
+});
+
+describe('acceptInvite', () => {
+  test('turns the invitation into a membership with its role and horses', async () => {
+    await seedRecords(stableId, 'horses', [buildHorse()]);
+    await sendInvitation({ role: 'limited', sharedHorseIds: ['bella'] });
+    const invitee = await seedAccount({ displayName: 'Dr Okafor', email });
+
+    await callAs(invitee, 'acceptInvite', { stableId });
+
+    expect(await listInvitations()).toEqual([]);
+    expect(await readServerRecord(stableId, 'members', invitee.id)).toMatchObject({
+      displayName: 'Dr Okafor',
+      status: 'active',
+      role: 'limited',
+      sharedHorseIds: ['bella'],
+    });
+  });
+
+  test('succeeds again after a lost reply', async () => {
+    const invitee = await seedInvitee();
+    await callAs(invitee, 'acceptInvite', { stableId });
+
+    expect(await callAs(invitee, 'acceptInvite', { stableId })).toEqual({ stableId });
+  });
+
+  test('readmits a removed member', async () => {
+    const formerMember = await seedMember(stableId, { email, status: 'removed' });
+    await sendInvitation();
+
+    await callAs(formerMember, 'acceptInvite', { stableId });
+
+    expect(await readServerRecord(stableId, 'members', formerMember.id)).toMatchObject({
+      status: 'active',
+      version: 2,
+    });
+  });
+
+  test('refuses a different address', async () => {
+    await seedInvitee();
+
+    await expect(callAs(await seedAccount(), 'acceptInvite', { stableId })).rejects.toMatchObject({
+      code: 'not-found',
+    });
+  });
+
+  test('refuses an expired invitation', async () => {
+    const invitee = await seedInvitee({ expiresAt: Date.now() });
+
+    await expect(callAs(invitee, 'acceptInvite', { stableId })).rejects.toThrow(
+      'This invitation has expired.',
+    );
+  });
+
+  test('refuses a revoked invitation', async () => {
+    const invitee = await seedInvitee();
+    await callAs(manager, 'revokeInvite', { stableId, email });
+
+    await expect(callAs(invitee, 'acceptInvite', { stableId })).rejects.toMatchObject({ code: 'not-found' });
+  });
+});
+
+test.each(['acceptInvite', 'declineInvite'])('%s refuses an unverified address', async (functionName) => {
+  const invitee = await seedInvitee({ emailVerified: false });
+
+  await expect(callAs(invitee, functionName, { stableId })).rejects.toThrow(
+    'Verify your email address first.',
+  );
+});
+
+test('declineInvite deletes the invitation', async () => {
+  await callAs(await seedInvitee(), 'declineInvite', { stableId });
+
+  expect(await listInvitations()).toEqual([]);
+});
+
+test('declineInvite by a different address keeps the invitation', async () => {
+  await seedInvitee();
+
+  await callAs(await seedAccount(), 'declineInvite', { stableId });
+
+  expect(await listInvitations()).toHaveLength(1);
+});
+
+test.each([
+  [true, 0],
+  [false, 1],
+])('deleteAccount with emailVerified %s leaves %i invitations', async (emailVerified, expectedCount) => {
+  await callAs(await seedInvitee({ emailVerified }), 'deleteAccount');
+
+  expect(await listInvitations()).toHaveLength(expectedCount);
+});

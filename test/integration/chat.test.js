@@ -1,0 +1,78 @@
+import { selectChannelSummary, selectMessages } from '../../src/store/chat/selectors';
+import { deleteMessage, sendMessage } from '../../src/store/chat/thunks';
+import { selectNotifications, selectUnreadNotificationCount } from '../../src/store/notifications/selectors';
+import { buildMessageSeries, openChannel, sendText, waitForTexts } from '../support/chat';
+import { startClient } from '../support/client';
+import { seedMember, seedRecords, seedStable } from '../support/emulatorData';
+import { createEmulatorDevice } from '../support/emulatorDevice';
+
+let stableId;
+let member;
+let managerClient;
+let memberClient;
+
+async function startThread(account) {
+  const client = await startClient(await createEmulatorDevice(), account);
+  await openChannel(client);
+  return client;
+}
+
+beforeEach(async () => {
+  const stable = await seedStable();
+  stableId = stable.stableId;
+  member = await seedMember(stableId);
+  [managerClient, memberClient] = await Promise.all([stable.manager, member].map(startThread));
+});
+
+const waitForPreview = (text) =>
+  memberClient.waitForState((state) => selectChannelSummary(state, 'stable')?.previewText === text);
+
+test('messages reach a second phone live and in order', async () => {
+  sendText(managerClient, 'Hay is here');
+  sendText(managerClient, 'Can someone help?');
+
+  expect(await waitForTexts(memberClient, 2)).toEqual(['Hay is here', 'Can someone help?']);
+});
+
+test('a thread refills without a gap after missing 120 messages', async () => {
+  sendText(managerClient, 'Before the cut');
+  await waitForPreview('Before the cut');
+  await waitForTexts(memberClient, 1);
+  await memberClient.setOnline(false);
+  const cutAt = Date.now();
+  const missedMessages = buildMessageSeries(120).map((message, index) => ({
+    ...message,
+    createdAt: cutAt + index,
+    updatedAt: cutAt + index,
+  }));
+  await seedRecords(stableId, 'messages', missedMessages);
+
+  await memberClient.setOnline(true);
+
+  expect(await waitForTexts(memberClient, 121)).toEqual([
+    'Before the cut',
+    ...missedMessages.map(({ text }) => text),
+  ]);
+});
+
+test('mentioning a person twice in a message gives them one notification', async () => {
+  const mentions = [0, 5].map((start) => ({ userId: member.id, label: '@Tom', start }));
+
+  managerClient.dispatch(sendMessage('stable', { text: '@Tom @Tom', mentions, photo: null }));
+
+  await memberClient.waitForState(selectUnreadNotificationCount);
+  expect(memberClient.select(selectNotifications)).toMatchObject([
+    { title: 'Anna mentioned you in the stable chat' },
+  ]);
+});
+
+test('a message that the manager removes leaves the thread and its preview', async () => {
+  sendText(memberClient, 'Hay is here');
+  sendText(memberClient, 'Wrong chat');
+  await Promise.all([waitForTexts(managerClient, 2), waitForPreview('Wrong chat')]);
+
+  await managerClient.dispatch(deleteMessage(managerClient.select(selectMessages, 'stable')[1]));
+
+  await waitForPreview('Hay is here');
+  expect(await waitForTexts(memberClient, 1)).toEqual(['Hay is here']);
+});
