@@ -1,0 +1,56 @@
+import { createRandomId } from '../../dev/seed/buildRecord';
+import { seedFile, seedPhoto } from '../../dev/seed/photos';
+import { seedPublicListing } from '../../dev/seed/sales';
+import { seedRecords, seedStable } from './emulatorData';
+import { buildHorse, buildMedia } from './factories';
+
+/**
+ * Seeds a stable that publishes the horse "bella" as the listing "listing", with the photo "cover".
+ * Returns `{ stableId, manager, url, mediaOwner }`.
+ */
+export async function seedSale({ stableName, horseFields, listingFields, image } = {}) {
+  const { stableId, manager } = await seedStable({ name: stableName });
+  const mediaOwner = { stableId, scope: 'listing:listing', authorId: manager.id };
+  await seedRecords(stableId, 'horses', [buildHorse({ status: 'forSale', ...horseFields })]);
+  await seedPhoto({ ...mediaOwner, id: 'cover', image });
+  const { publicUrl } = await seedPublicListing(stableId, {
+    id: 'listing',
+    horseId: 'bella',
+    price: 4_800_000,
+    currency: 'EUR',
+    mediaIds: ['cover'],
+    createdAt: Date.now(),
+    ...listingFields,
+  });
+  return { stableId, manager, url: publicUrl, mediaOwner };
+}
+
+/** Seeds the uploaded video "video", whose file holds `bytes`. */
+export async function seedVideo(mediaOwner, bytes) {
+  const remoteId = await seedFile(mediaOwner, { bytes, mimeType: 'video/mp4' });
+  const thumbnailRemoteId = await seedFile(mediaOwner, {
+    bytes: Buffer.from('poster'),
+    mimeType: 'image/jpeg',
+  });
+  const fields = { id: 'video', kind: 'video', horseId: null, durationSec: 30, uploadState: 'uploaded' };
+  await seedRecords(mediaOwner.stableId, 'media', [
+    buildMedia({ ...mediaOwner, ...fields, remoteId, thumbnailRemoteId }),
+  ]);
+}
+
+export function createBuyerEmail() {
+  return `buyer-${createRandomId()}@buyer.example`;
+}
+
+export function postEnquiry(url, fields) {
+  const values = { name: 'Marit de Wit', email: createBuyerEmail(), message: 'Is she available?', ...fields };
+  return fetch(`${url}/enquiries`, { method: 'POST', body: new URLSearchParams(values), redirect: 'manual' });
+}
+
+export async function fetchText(url) {
+  return (await fetch(url)).text();
+}
+
+export async function fetchStatus(url) {
+  return (await fetch(url, { method: 'HEAD' })).status;
+}
