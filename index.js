@@ -6,6 +6,7 @@ import { createAuthPersistence } from './src/services/authPersistence';
 import { createId } from './src/services/createId';
 import { DatePicker } from './src/services/DatePicker';
 import { deviceContacts } from './src/services/deviceContacts';
+import { documents } from './src/services/documents';
 import { createFirebaseClients, createFirebaseServices } from './src/services/firebase';
 import { validateFirebaseConfig } from './src/services/firebaseConfig';
 import { mediaFiles } from './src/services/mediaFiles';
@@ -34,6 +35,7 @@ const services = {
   mediaPicker,
   mediaStore: createMediaStore({ callFunction: firebaseServices.callFunction, mediaFiles }),
   deviceContacts,
+  documents,
   push: createPush(),
   socialSignIn: createSocialSignIn({
     googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,

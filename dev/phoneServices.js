@@ -1,6 +1,7 @@
 import { createAuthPersistence } from '../src/services/authPersistence';
 import { DatePicker } from '../src/services/DatePicker';
 import { deviceContacts } from '../src/services/deviceContacts';
+import { documents } from '../src/services/documents';
 import { mediaFiles } from '../src/services/mediaFiles';
 import { mediaPicker } from '../src/services/mediaPicker';
 import { network } from '../src/services/network';
@@ -13,4 +14,5 @@ export const platformServices = {
   mediaFiles,
   mediaPicker,
   deviceContacts,
+  documents,
 };

@@ -9,10 +9,33 @@ export const VIEWPORTS = {
 };
 
 const STEP_TIMEOUT_MS = 30_000;
+const REQUEST_WAIT_MS = 8000;
 const FIRST_BUNDLE_TIMEOUT_MS = 400_000;
 const storageStatesByEmail = new Map();
 
-/** Opens the preview in a new browser context. The driver also has `setViewport`. */
+/** Returns a function that resolves once no callable or photo has been loading for a moment. */
+function trackRequests(page) {
+  const { functions, media } = backendConfig.ports;
+  const pendingRequests = new Set();
+  page.on('request', (request) => {
+    if ([functions, media].includes(Number(new URL(request.url()).port)) && request.method() !== 'PUT') {
+      pendingRequests.add(request);
+    }
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+
+  return async function waitForRequests() {
+    const deadline = Date.now() + REQUEST_WAIT_MS;
+    let idlePollCount = 0;
+    while (idlePollCount < 3 && Date.now() < deadline) {
+      await page.waitForTimeout(100);
+      idlePollCount = pendingRequests.size === 0 ? idlePollCount + 1 : 0;
+    }
+  };
+}
+
+/** Opens the preview in a new browser context. The driver also has `setViewport` and `waitForRequests`. */
 export async function openApp(browser, { storageState, isFirestoreStalled } = {}) {
   const context = await browser.newContext({
     storageState,
@@ -30,6 +53,7 @@ export async function openApp(browser, { storageState, isFirestoreStalled } = {}
     );
   }
 
+  const waitForRequests = trackRequests(page);
   const devTools = await context.newCDPSession(page);
   async function setViewport({ size, insets }) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -38,7 +62,7 @@ export async function openApp(browser, { storageState, isFirestoreStalled } = {}
 
   await setViewport(VIEWPORTS.phone);
   await page.goto(`http://localhost:${backendConfig.ports.preview}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
-  return { ...createAppDriver(page), setViewport };
+  return { ...createAppDriver(page), setViewport, waitForRequests };
 }
 
 function hasStoredCursors(cursorCount) {

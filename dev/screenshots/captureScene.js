@@ -38,6 +38,7 @@ export async function captureScene({ browser, demo, scene }) {
   const imagePaths = [];
   try {
     await scene.play(app, demo);
+    await app.waitForRequests();
     for (const { suffix, colorScheme, viewport } of scene.isMainState ? MAIN_STATE_VARIANTS : VARIANTS) {
       await app.page.emulateMedia({ colorScheme });
       await app.setViewport(viewport);

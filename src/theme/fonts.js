@@ -11,3 +11,9 @@ export const FONT_ASSETS = {
   Inter_700Bold,
   ...MaterialCommunityIcons.font,
 };
+
+export const PRINT_FONTS = [
+  { family: 'Fraunces', weight: 600, asset: Fraunces_600SemiBold },
+  { family: 'Inter', weight: 400, asset: Inter_400Regular },
+  { family: 'Inter', weight: 700, asset: Inter_700Bold },
+];

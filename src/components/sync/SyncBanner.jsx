@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { formatCount } from '../../domain/text/format';
+import { selectFailedUploadCount } from '../../store/media/selectors';
 import {
   selectIsStorageWritable,
   selectQueuedCount,
@@ -13,7 +14,7 @@ import { ConflictPrompt } from './ConflictPrompt';
 function useSyncNotice() {
   const isOnline = useSelector(selectIsOnline);
   const isStorageWritable = useSelector(selectIsStorageWritable);
-  const problemCount = useSelector(selectSyncProblemCount);
+  const problemCount = useSelector((state) => selectSyncProblemCount(state) + selectFailedUploadCount(state));
   const queuedCount = useSelector((state) => (isOnline ? 0 : selectQueuedCount(state)));
 
   if (!isStorageWritable) {

@@ -31,3 +31,8 @@ export function getShortName(displayName) {
   const [firstWord] = displayName.trim().split(/\s+/);
   return /^(dr|mr|mrs|ms|miss|prof|former)\.?$/i.test(firstWord) ? displayName : firstWord;
 }
+
+/** Returns `title` without the characters that a file system or a file URL reserves. */
+export function toFileName(title, extension) {
+  return `${title.replace(/[\s/\\:*?"<>|#%.[\]{}^`]+/g, ' ').trim()}.${extension}`;
+}

@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { UploadCard } from '../../components/media/UploadCard';
 import { ConflictPrompt } from '../../components/sync/ConflictPrompt';
 import {
   EmptyState,
@@ -10,27 +11,33 @@ import {
   ScreenList,
   SectionHeader,
 } from '../../components/ui';
+import { selectUploads } from '../../store/media/selectors';
 import { selectHasUnreadableQueue, selectMutations, selectRejections } from '../../store/mutations/selectors';
 import { selectIsOnline } from '../../store/session/selectors';
 import { MutationCard } from './MutationCard';
 import { RejectionCard } from './RejectionCard';
 
-function buildSection(title, type, mutations) {
-  const rows = mutations.map((mutation) => ({ id: mutation.id, type, mutation }));
-  return rows.length > 0 ? [{ id: title, type: 'header' }, ...rows] : [];
+const RENDERER_BY_ROW_TYPE = {
+  header: (title) => <SectionHeader title={title} />,
+  mutation: (mutation) => <MutationCard mutation={mutation} />,
+  rejection: (rejection) => <RejectionCard rejection={rejection} />,
+  upload: (upload) => <UploadCard upload={upload} />,
+};
+
+function buildSection(title, type, values) {
+  const rows = values.map((value) => ({ id: value.id, type, value }));
+  return rows.length > 0 ? [{ id: title, type: 'header', value: title }, ...rows] : [];
 }
 
-function renderRow({ item: { id, type, mutation } }) {
-  if (type === 'header') {
-    return <SectionHeader title={id} />;
-  }
-  return type === 'rejection' ? <RejectionCard rejection={mutation} /> : <MutationCard mutation={mutation} />;
+function renderRow({ item: { type, value } }) {
+  return RENDERER_BY_ROW_TYPE[type](value);
 }
 
 export function SyncScreen() {
   const isOnline = useSelector(selectIsOnline);
   const mutations = useSelector(selectMutations);
   const rejections = useSelector(selectRejections);
+  const uploads = useSelector(selectUploads);
   const hasUnreadableQueue = useSelector(selectHasUnreadableQueue);
   const rows = [
     ...buildSection(
@@ -44,6 +51,7 @@ export function SyncScreen() {
       'mutation',
       mutations.filter(({ conflict }) => !conflict),
     ),
+    ...buildSection('Photos and videos', 'upload', uploads),
   ];
 
   return (

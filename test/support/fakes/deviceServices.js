@@ -2,6 +2,7 @@ import { createFakeDeviceContacts } from '../../../dev/fakes/deviceContacts';
 import { createFakePush } from '../../../dev/fakes/push';
 import { createFakeSocialSignIn } from '../../../dev/fakes/socialSignIn';
 import { createRandomId } from '../../../dev/seed/buildRecord';
+import { createFakeDocuments } from './documents';
 import { createMediaServices } from './mediaServices';
 import { createMemoryStorage } from './memoryStorage';
 import { createObservable } from './observable';
@@ -13,6 +14,7 @@ export function createDeviceServices(firebaseServices) {
     network: createObservable(true),
     createId: createRandomId,
     deviceContacts: createFakeDeviceContacts(),
+    documents: createFakeDocuments(),
     push: createFakePush(),
     socialSignIn: createFakeSocialSignIn(),
     ...createMediaServices(firebaseServices),
