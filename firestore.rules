@@ -63,8 +63,12 @@ service cloud.firestore {
     }
 
     // Writing over a tombstone is a create.
+    function isNewRecord() {
+      return resource == null || resource.data.deleted;
+    }
+
     function isRecordCreate() {
-      return (resource == null || resource.data.deleted) && getIncoming().deleted == false && isNextVersion();
+      return isNewRecord() && getIncoming().deleted == false && isNextVersion();
     }
 
     function isRecordUpdate() {
@@ -143,6 +147,15 @@ service cloud.firestore {
         return /databases/$(database)/documents/stables/$(stableId)/$(collection)/$(id);
       }
 
+      function getRecord(collection, id) {
+        return get(getRecordPath(collection, id)).data;
+      }
+
+      // The record as it will be once the transaction has committed.
+      function getRecordAfter(collection, id) {
+        return getAfter(getRecordPath(collection, id)).data;
+      }
+
       function getMembership() {
         return get(getRecordPath('members', request.auth.uid)).data;
       }
@@ -200,6 +213,10 @@ service cloud.firestore {
 
       match /members/{memberId} {
         allow read: if isMember();
+      }
+
+      match /invitations/{invitationId} {
+        allow read: if isManager();
       }
 
       match /horses/{horseId} {
@@ -385,29 +402,340 @@ service cloud.firestore {
       }
 
       match /tasks/{taskId} {
-        allow read: if isStaff() || (isMember() && isUser(resource.data.assigneeId));
+        function listMoveFields() {
+          return ['status', 'sortIndex', 'completedAt', 'completedBy', 'nextTaskId'];
+        }
+
+        // The fields that the next instance of a recurring task copies from its parent.
+        function listSeriesFields() {
+          return [
+            'title', 'notes', 'horseIds', 'assigneeId', 'category', 'hasDueTime', 'recurrence',
+            'recurrenceInterval', 'recurrenceEndDate', 'createdBy'
+          ];
+        }
+
+        function isValidTask(task) {
+          return hasOnlyFields(listSeriesFields().concat(listMoveFields()).concat(['dueAt', 'parentTaskId']))
+            && isText(task.title, 120)
+            && isOptionalText(task.notes, 4000)
+            && isList(task.horseIds, 200)
+            && isOptionalId(task.assigneeId)
+            && task.category in ['care', 'training', 'vet', 'farrier', 'other']
+            && (task.dueAt is timestamp || (task.dueAt == null && task.recurrence == 'none'))
+            && task.hasDueTime is bool
+            && task.recurrence in ['none', 'daily', 'weekly']
+            && isIntBetween(task.recurrenceInterval, 1, 104)
+            && isOptionalDate(task.recurrenceEndDate)
+            && math.abs(task.sortIndex) < math.pow(2, 53)
+            && isOptionalId(task.nextTaskId)
+            && (task.get('status', null) == 'done'
+              ? task.completedAt is timestamp
+              : task.status in ['todo', 'inProgress'] && task.completedAt == null && task.completedBy == null);
+        }
+
+        // Ownership is read from the stored task, so a write cannot take a task over and move it at once.
+        function isAssignee() {
+          return isUser(resource.data.assigneeId) && isMember();
+        }
+
+        function isTaskOwner() {
+          return resource.data.assigneeId in [null, request.auth.uid] ? isStaff() : isManager();
+        }
+
+        function isTaskCreator() {
+          return isUser(resource.data.createdBy) && isStaff();
+        }
+
+        function canUpdateTask(changedFields) {
+          return isTaskOwner()
+            || (changedFields.hasAny(listMoveFields()) ? isAssignee() && changesOnly(listMoveFields()) : isTaskCreator());
+        }
+
+        function isOwnCompletion(task) {
+          return task.status != 'done' || isUser(task.completedBy);
+        }
+
+        function isTaskUpdate(changedFields) {
+          return canUpdateTask(changedFields)
+            && !changedFields.hasAny(['createdBy', 'parentTaskId'])
+            && (resource.data.nextTaskId == null || !('nextTaskId' in changedFields))
+            && (!changedFields.hasAny(['completedAt', 'completedBy']) || isOwnCompletion(getIncoming()));
+        }
+
+        function isUntouchedCopy(task, parent) {
+          return parent.nextTaskId == taskId
+            && task.status == 'todo'
+            && task.dueAt > parent.dueAt
+            && task.diff(parent).unchangedKeys().hasAll(listSeriesFields());
+        }
+
+        // The parent's own rule decides whether the user may complete or reopen it.
+        function isNextOfCompletedParent(task) {
+          let parent = getRecordAfter('tasks', task.parentTaskId);
+          return getRecord('tasks', task.parentTaskId).status != 'done'
+            && parent.status == 'done'
+            && isUntouchedCopy(task, parent);
+        }
+
+        function isNextOfReopenedParent(task) {
+          let parent = getRecord('tasks', task.parentTaskId);
+          return parent.status == 'done'
+            && getRecordAfter('tasks', task.parentTaskId).status != 'done'
+            && isUntouchedCopy(task, parent);
+        }
+
+        function isTaskCreate(task) {
+          return task.nextTaskId == null
+            && (task.parentTaskId == null
+              ? isStaff() && isUser(task.createdBy) && isOwnCompletion(task)
+              : isNextOfCompletedParent(task));
+        }
+
+        function isTaskSave(task) {
+          return isNextVersion()
+            && (isNewRecord() ? isTaskCreate(task) : isTaskUpdate(getChangedFields()))
+            && isValidTask(task);
+        }
+
+        function isTaskDelete() {
+          return isRecordDelete(['assigneeId', 'createdBy', 'parentTaskId'])
+            && (isTaskOwner() || isTaskCreator() || isNextOfReopenedParent(resource.data));
+        }
+
+        allow read: if isStaff() || isAssignee();
+        allow create, update: if getIncoming().get('deleted', null) == false ? isTaskSave(getIncoming()) : isTaskDelete();
+      }
+
+      // Feed
+
+      // A log copies these fields from its plan item.
+      function isValidRation(ration, otherFields) {
+        return hasOnlyFields(otherFields.concat(['horseId', 'slot', 'kind', 'product', 'amount', 'unit', 'isMedication']))
+          && isLiveHorse(ration.horseId)
+          && ration.slot in ['morning', 'midday', 'evening', 'night']
+          && ration.kind in ['feed', 'supplement']
+          && isText(ration.product, 80)
+          && ration.amount > 0 && ration.amount <= 100000
+          && ration.unit in ['kg', 'g', 'l', 'ml', 'scoop', 'lb', 'quart', 'flake']
+          && (ration.isMedication == false || (ration.isMedication == true && ration.kind == 'supplement'));
       }
 
       match /feedPlanItems/{itemId} {
+        function isValidItem(item) {
+          return isValidRation(item, ['startDate', 'endDate', 'instructions'])
+            && isDate(item.startDate)
+            && (item.endDate == null || (isDate(item.endDate) && item.endDate >= item.startDate))
+            && isOptionalText(item.instructions, 300);
+        }
+
         allow read: if isStaff() || isSharedHorse(resource.data.horseId);
+        allow create, update: if isStaff()
+          && (isRecordDelete(['horseId']) || (isRecordSave(['horseId']) && isValidItem(getIncoming())));
       }
 
       match /feedLogs/{logId} {
+        function isValidLog(log) {
+          return isValidRation(log, ['feedPlanItemId', 'date', 'givenBy', 'givenAt'])
+            && isDate(log.date)
+            && logId == log.feedPlanItemId + '_' + log.date
+            && getRecordAfter('feedPlanItems', log.feedPlanItemId).horseId == log.horseId
+            && log.givenAt is timestamp;
+        }
+
+        // A delete cannot change `givenBy`, so this also holds for the stored log.
+        function isGiver() {
+          return isUser(getIncoming().givenBy) && isStaff();
+        }
+
         allow read: if isStaff() || isSharedHorse(resource.data.horseId);
+        allow create, update: if isGiver()
+          && (isRecordDelete(['horseId', 'feedPlanItemId', 'date', 'givenBy'])
+            || (isRecordCreate() && isValidLog(getIncoming())));
+      }
+
+      // Breeding
+
+      function isActiveCycle(cycle) {
+        return !cycle.deleted && cycle.status in ['open', 'pregnant'];
+      }
+
+      // A milestone is an event that a cycle has at most once. Its id lets the cycle's rule find it.
+      function getMilestoneId(cycleId, type) {
+        return cycleId + '_' + type;
+      }
+
+      // A lock exists exactly while its cycle is active and is never overwritten, so a mare has one such cycle.
+      match /mareLocks/{mareId} {
+        function isLockOfActiveCycle(lock) {
+          let cycle = getRecordAfter('breedingCycles', lock.cycleId);
+          return isActiveCycle(cycle) && cycle.mareId == mareId;
+        }
+
+        allow get: if isStaff();
+        allow create: if isStaff()
+          && getIncoming().keys().hasOnly(['cycleId'])
+          && isLockOfActiveCycle(getIncoming());
+        allow delete: if isStaff() && !isLockOfActiveCycle(resource.data);
       }
 
       match /breedingCycles/{cycleId} {
+        function isValidCycle(cycle) {
+          return hasOnlyFields(['mareId', 'stallionId', 'stallionName', 'method', 'sourceEmbryoId', 'startDate', 'status'])
+            && isOptionalId(cycle.stallionId)
+            && isOptionalText(cycle.stallionName, 60)
+            && (cycle.method == 'embryoTransfer' || (cycle.method in ['natural', 'ai'] && cycle.sourceEmbryoId == null))
+            && isDate(cycle.startDate);
+        }
+
+        function holdsMareLock(cycle) {
+          let lockPath = getRecordPath('mareLocks', cycle.mareId);
+          return existsAfter(lockPath) && getAfter(lockPath).data.cycleId == cycleId;
+        }
+
+        function hasMilestone(type) {
+          return !getRecordAfter('breedingEvents', getMilestoneId(cycleId, type)).deleted;
+        }
+
+        // A milestone moves a cycle forwards, and only its deletion moves the cycle back.
+        function isValidTransition(from, to) {
+          return to in [from, 'closed']
+            || (from == 'open' && to == 'pregnant' && hasMilestone('pregnancyConfirmed'))
+            || (from == 'pregnant' && to in ['foaled', 'failed'] && hasMilestone(to))
+            || (from == 'pregnant' && to == 'open' && !hasMilestone('pregnancyConfirmed'))
+            || (from in ['foaled', 'failed'] && to == 'pregnant' && !hasMilestone(from));
+        }
+
+        function isCompleteTransfer(embryoId) {
+          return getRecord('embryos', embryoId).status == 'stored'
+            && getRecordAfter('embryos', embryoId).transferCycleId == cycleId
+            && hasMilestone('embryoTransferred');
+        }
+
+        function isCycleStart(cycle) {
+          return isNewRecord()
+            && cycle.status == 'open'
+            && getRecordAfter('horses', cycle.mareId).sex == 'mare'
+            && (cycle.sourceEmbryoId == null || isCompleteTransfer(cycle.sourceEmbryoId));
+        }
+
+        function isCycleSave(cycle) {
+          return isRecordSave(['mareId', 'sourceEmbryoId'])
+            && isValidCycle(cycle)
+            && (isCycleStart(cycle) || isValidTransition(resource.data.status, cycle.status));
+        }
+
+        // Deleting the cycle of a transfer returns its embryo to storage.
+        function isCycleDelete() {
+          return isRecordDelete(['mareId'])
+            && (resource.data.sourceEmbryoId == null
+              || getRecordAfter('embryos', resource.data.sourceEmbryoId).status == 'stored');
+        }
+
         allow read: if isStaff() || isSharedHorse(resource.data.mareId);
+        allow create, update: if isStaff()
+          && (isCycleDelete() || isCycleSave(getIncoming()))
+          && holdsMareLock(getIncoming()) == isActiveCycle(getIncoming());
       }
 
       match /breedingEvents/{eventId} {
+        function isValidEvent(event) {
+          return hasOnlyFields(['cycleId', 'mareId', 'type', 'date', 'notes', 'createdAt'])
+            && isLiveHorse(event.mareId)
+            && isDate(event.date)
+            && isOptionalText(event.notes, 4000)
+            && event.createdAt is timestamp;
+        }
+
+        function isValidMilestone(event, cycle) {
+          let statusByType = {
+            'embryoTransferred': 'open', 'pregnancyConfirmed': 'pregnant', 'foaled': 'foaled', 'failed': 'failed'
+          };
+          return eventId == getMilestoneId(event.cycleId, event.type)
+            && cycle.status == statusByType[event.type]
+            && (event.type != 'embryoTransferred' || cycle.method == 'embryoTransfer');
+        }
+
+        // These are accepted at any status, because they can have been recorded offline before it changed.
+        function isRepeatableEvent(event, cycle) {
+          return !eventId.matches('.*_(embryoTransferred|pregnancyConfirmed|foaled|failed)')
+            && (event.type == 'scan'
+              || (event.type in ['insemination', 'embryoFlushed'] && cycle.method != 'embryoTransfer'));
+        }
+
+        function isEventOfCycle(event) {
+          let cycle = getRecordAfter('breedingCycles', event.cycleId);
+          return !cycle.deleted
+            && cycle.mareId == event.mareId
+            && (isRepeatableEvent(event, cycle) || isValidMilestone(event, cycle));
+        }
+
+        function isRequiredByCycle(event) {
+          let cycle = getRecordAfter('breedingCycles', event.cycleId);
+          return !cycle.deleted
+            && (event.type == cycle.status
+              || (event.type == 'pregnancyConfirmed' && !(cycle.status in ['open', 'closed']))
+              || (event.type == 'embryoTransferred' && cycle.sourceEmbryoId != null));
+        }
+
         allow read: if isStaff() || isSharedHorse(resource.data.mareId);
+        allow create, update: if isStaff()
+          && isRecordSave(['cycleId', 'mareId', 'type', 'createdAt'])
+          && isValidEvent(getIncoming())
+          && (!isNewRecord() || isEventOfCycle(getIncoming()));
+        allow update: if isRecordDelete(['mareId', 'cycleId']) && isStaff() && !isRequiredByCycle(resource.data);
       }
 
       match /embryos/{embryoId} {
+        function isValidEmbryo(embryo) {
+          return hasOnlyFields([
+              'cycleId', 'flushEventId', 'donorMareId', 'donorMareName', 'sireId', 'sireName', 'label', 'ageDays',
+              'status', 'recipientMareId', 'transferCycleId'
+            ])
+            && isOptionalId(embryo.flushEventId)
+            && isText(embryo.donorMareName, 60)
+            && isOptionalId(embryo.sireId)
+            && isOptionalText(embryo.sireName, 60)
+            && isText(embryo.label, 40)
+            && isIntBetween(embryo.ageDays, 5, 10)
+            && (embryo.status == 'transferred'
+              || (embryo.status in ['stored', 'lost'] && embryo.recipientMareId == null && embryo.transferCycleId == null));
+        }
+
+        function isNewEmbryo(embryo) {
+          return isNewRecord()
+            && embryo.status == 'stored'
+            && (embryo.donorMareId == null || isLiveHorse(embryo.donorMareId))
+            && (embryo.cycleId == null || getRecordAfter('breedingCycles', embryo.cycleId).mareId == embryo.donorMareId);
+        }
+
+        function isTransfer(embryo) {
+          let cycle = getRecordAfter('breedingCycles', embryo.transferCycleId);
+          return resource.data.status == 'stored'
+            && cycle.sourceEmbryoId == embryoId
+            && cycle.mareId == embryo.recipientMareId;
+        }
+
+        function isTransferUndo(cycleId) {
+          return !getRecord('breedingCycles', cycleId).deleted && getRecordAfter('breedingCycles', cycleId).deleted;
+        }
+
+        function isValidStatusChange(embryo) {
+          return [resource.data.status, embryo.status].hasOnly(['stored', 'lost'])
+            || !getChangedFields().hasAny(['status', 'recipientMareId', 'transferCycleId'])
+            || (embryo.status == 'transferred' && isTransfer(embryo))
+            || (embryo.status == 'stored' && isTransferUndo(resource.data.transferCycleId));
+        }
+
         allow read: if isStaff()
           || isSharedHorse(resource.data.donorMareId)
           || isSharedHorse(resource.data.recipientMareId);
+        allow create, update: if isStaff()
+          && isRecordSave(['cycleId', 'flushEventId', 'donorMareId'])
+          && isValidEmbryo(getIncoming())
+          && (isNewEmbryo(getIncoming()) || isValidStatusChange(getIncoming()));
+        allow update: if isRecordDelete(['donorMareId', 'recipientMareId'])
+          && resource.data.status != 'transferred'
+          && isStaff();
       }
     }
   }
