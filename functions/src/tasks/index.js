@@ -1,3 +1,6 @@
+import { defineRecordTrigger } from '../common/recordTrigger';
+import { clearStaleReferences } from './clearStaleReferences';
+
 export function createTaskFunctions() {
-  return {};
+  return { clearStaleTaskReferences: defineRecordTrigger({ collection: 'tasks' }, clearStaleReferences) };
 }

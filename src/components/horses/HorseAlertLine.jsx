@@ -3,10 +3,11 @@ import { useSelector } from 'react-redux';
 import { joinNames } from '../../domain/text/format';
 import { selectHorseName } from '../../store/horses/selectors';
 import { selectHorseAlert } from '../../store/notes/selectors';
+import { selectAlertedHorseIds } from '../../store/tasks/selectors';
 import { Icon, Row, Text } from '../ui';
 
 function selectAlertText(state, horseIds) {
-  const alertedIds = horseIds.filter((horseId) => selectHorseAlert(state, horseId));
+  const alertedIds = selectAlertedHorseIds(state, horseIds);
   if (alertedIds.length === 0) {
     return null;
   }
@@ -19,7 +20,7 @@ function selectAlertText(state, horseIds) {
 }
 
 /** The alert of the horses in `horseIds`. Renders nothing if they have none. */
-export function HorseAlertLine({ horseIds, lineCount = 1 }) {
+export function HorseAlertLine({ horseIds, lineCount = 2 }) {
   const alertText = useSelector((state) => selectAlertText(state, horseIds));
   if (!alertText) {
     return null;

@@ -22,6 +22,9 @@ export const TASK_CATEGORY_LABELS = {
 export const RECURRENCE_LABELS = { none: 'Once', daily: 'Daily', weekly: 'Weekly' };
 export const OPEN_TASK_STATUSES = ['todo', 'inProgress'];
 
+export const MAX_TASK_HORSE_COUNT = 200;
+export const MAX_RECURRENCE_INTERVAL = 104;
+
 export const taskSchema = z.object({
   title: z.string(),
   notes: optionalTextSchema,
@@ -39,6 +42,11 @@ export const taskSchema = z.object({
   completedAt: makeOptional(instantSchema),
   completedBy: optionalIdSchema,
   parentTaskId: optionalIdSchema,
+  // Set by the first completion and never changed. After an undo it can refer to a tombstone.
   nextTaskId: optionalIdSchema,
   createdBy: idSchema,
 });
+
+export function isOpenTask(task) {
+  return task.status !== 'done';
+}

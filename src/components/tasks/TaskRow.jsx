@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { joinDetails } from '../../domain/text/format';
+import { SPACING } from '../../theme/tokens';
+import { QueuedBadge } from '../sync/QueuedBadge';
+import { Badge, Column, Row, Text, Touchable } from '../ui';
+import { CategoryBadge } from './CategoryBadge';
+import { HorseAlertLine } from '../horses/HorseAlertLine';
+import { SkipButton } from './SkipButton';
+import { TaskCheckbox } from './TaskCheckbox';
+import { TaskTitle } from './TaskTitle';
+import { useTaskSummary } from './useTaskSummary';
+
+function StateBadge({ task, isOverdue }) {
+  if (isOverdue) {
+    return <Badge label="Overdue" tone="danger" />;
+  }
+  if (task.status === 'inProgress') {
+    return <Badge label="In progress" tone="accent" />;
+  }
+  return task.status === 'todo' ? <CategoryBadge category={task.category} /> : null;
+}
+
+/** A task with its checkbox, as a row of a `CardList`. */
+export const TaskRow = memo(function TaskRow({ task }) {
+  const navigation = useNavigation();
+  const { horsesText, dueText, completionText, isOverdue, canMove, canSkip } = useTaskSummary(task);
+  const details = joinDetails([horsesText, completionText ?? dueText]);
+
+  return (
+    <Row gap="xs" style={styles.row}>
+      <TaskCheckbox task={task} canMove={canMove} />
+      <Touchable onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })} style={styles.content}>
+        <Row gap="sm">
+          <Column isFlexible>
+            <TaskTitle task={task} />
+            {Boolean(details) && (
+              <Text variant="caption" color="textMuted" numberOfLines={2}>
+                {details}
+              </Text>
+            )}
+          </Column>
+          <Column gap="xs" align="flex-end">
+            {!canSkip && <StateBadge task={task} isOverdue={isOverdue} />}
+            <QueuedBadge recordId={task.id} />
+          </Column>
+        </Row>
+        {task.status !== 'done' && <HorseAlertLine horseIds={task.horseIds} />}
+      </Touchable>
+      {canSkip && (
+        <Column style={styles.skip}>
+          <StateBadge task={task} isOverdue />
+          <SkipButton task={task} />
+        </Column>
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: 6, paddingRight: 14 },
+  skip: { paddingTop: SPACING.md },
+  content: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: SPACING.sm },
+});

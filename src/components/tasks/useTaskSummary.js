@@ -1,0 +1,40 @@
+import { useSelector } from 'react-redux';
+import { formatDue, isOverdue } from '../../domain/tasks/dueDates';
+import { canEditTask, canMoveTask } from '../../domain/tasks/permissions';
+import { formatCount, getShortName } from '../../domain/text/format';
+import { formatInstant } from '../../domain/time/format';
+import { useToday } from '../../hooks/useClock';
+import { selectHorseName } from '../../store/horses/selectors';
+import { selectMembership, selectTimeZone } from '../../store/session/selectors';
+import { selectMemberName } from '../../store/team/selectors';
+
+/** A horse that is not shared with the user is counted and not named. */
+function selectHorsesText(state, horseIds) {
+  if (horseIds.length === 0) {
+    return null;
+  }
+  return (
+    (horseIds.length === 1 && selectHorseName(state, horseIds[0])) || formatCount(horseIds.length, 'horse')
+  );
+}
+
+/** Returns the texts that describe `task`, each null where it does not apply, and what the user may do. */
+export function useTaskSummary(task) {
+  const clock = { today: useToday(), timeZone: useSelector(selectTimeZone) };
+  const membership = useSelector(selectMembership);
+  const horsesText = useSelector((state) => selectHorsesText(state, task.horseIds));
+  const assigneeName = useSelector((state) => task.assigneeId && selectMemberName(state, task.assigneeId));
+  const completerName = useSelector((state) => task.completedBy && selectMemberName(state, task.completedBy));
+  const isTaskOverdue = isOverdue(task, clock);
+
+  return {
+    horsesText,
+    assigneeName,
+    dueText: formatDue(task, clock),
+    completionText:
+      completerName && `Done by ${getShortName(completerName)}, ${formatInstant(task.completedAt, clock)}`,
+    isOverdue: isTaskOverdue,
+    canMove: canMoveTask(task, membership),
+    canSkip: isTaskOverdue && task.recurrence !== 'none' && canEditTask(task, membership),
+  };
+}

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { QueuedBadge } from '../../../components/sync/QueuedBadge';
+import { CategoryBadge } from '../../../components/tasks/CategoryBadge';
+import { CATEGORY_STYLES } from '../../../components/tasks/categoryStyles';
+import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
+import { SkipButton } from '../../../components/tasks/SkipButton';
+import { TaskCheckbox } from '../../../components/tasks/TaskCheckbox';
+import { TaskTitle } from '../../../components/tasks/TaskTitle';
+import { useTaskSummary } from '../../../components/tasks/useTaskSummary';
+import { Avatar, Card, Column, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { isOpenTask } from '../../../domain/tasks/schema';
+import { getShortName } from '../../../domain/text/format';
+import { createStyles, useTheme } from '../../../theme/theme';
+import { LONG_PRESS_DURATION_MS } from './useBoardDrag';
+
+const AVATAR_SIZE = 28;
+
+/** A long press belongs to the board's drag gesture. With this handler, its release is not a press. */
+function ignoreLongPress() {}
+
+function ScheduleLine({ task, summary: { horsesText, dueText, isOverdue } }) {
+  const styles = useStyles();
+  return (
+    <Row isWrapping style={styles.schedule}>
+      {Boolean(horsesText) && (
+        <Text variant="horseNameSmall" numberOfLines={1} style={styles.horses}>
+          {horsesText}
+        </Text>
+      )}
+      {Boolean(dueText) && isOpenTask(task) && (
+        <Row gap="xs">
+          <Text
+            variant={isOverdue ? 'captionStrong' : 'caption'}
+            color={isOverdue ? 'danger' : 'textMuted'}
+            aria-label={`${isOverdue ? 'Overdue since' : 'Due'} ${dueText}`}
+          >
+            {dueText}
+          </Text>
+          {task.recurrence !== 'none' && <Icon name="repeat" size={15} color="textMuted" />}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+function MenuButton({ task, assigneeName, canMove, onPress }) {
+  const styles = useStyles();
+  const avatar = assigneeName ? (
+    <Avatar name={assigneeName} size={AVATAR_SIZE} />
+  ) : (
+    <View style={styles.emptyAvatar}>
+      <Icon name="account-outline" size={16} color="textMuted" />
+    </View>
+  );
+  if (!canMove) {
+    return <View style={styles.menu}>{avatar}</View>;
+  }
+  return (
+    <Touchable
+      label={`Move ${task.title}`}
+      accessibilityHint={assigneeName ? `Assigned to ${assigneeName}` : 'Unassigned'}
+      onPress={onPress}
+      style={styles.menu}
+    >
+      {avatar}
+      <Icon name="dots-vertical" size={18} color="textMuted" />
+    </Touchable>
+  );
+}
+
+export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const summary = useTaskSummary(task);
+  const { assigneeName, completionText, canMove, canSkip } = summary;
+  const ownerText = !canMove && assigneeName ? `${getShortName(assigneeName)}’s task` : null;
+  const footnote = completionText ?? ownerText;
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.stripe, { backgroundColor: colors[CATEGORY_STYLES[task.category].tone] }]} />
+      <TaskCheckbox task={task} canMove={canMove} />
+      <Touchable
+        onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })}
+        onLongPress={ignoreLongPress}
+        delayLongPress={LONG_PRESS_DURATION_MS}
+        style={styles.content}
+      >
+        <Row gap="sm">
+          <Column isFlexible>
+            <TaskTitle task={task} />
+            <ScheduleLine task={task} summary={summary} />
+            {Boolean(footnote) && (
+              <Text variant="caption" color="textMuted">
+                {footnote}
+              </Text>
+            )}
+          </Column>
+          <Column gap="xs" align="flex-end">
+            {isOpenTask(task) && !canSkip && <CategoryBadge category={task.category} />}
+            <QueuedBadge recordId={task.id} />
+          </Column>
+        </Row>
+        {isOpenTask(task) && <HorseAlertLine horseIds={task.horseIds} />}
+      </Touchable>
+      {canSkip && <SkipButton task={task} />}
+      <MenuButton
+        task={task}
+        assigneeName={assigneeName}
+        canMove={canMove}
+        onPress={() => onOpenMenu(task.id)}
+      />
+    </Card>
+  );
+});
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, overflow: 'hidden' },
+  stripe: { width: 5, alignSelf: 'stretch', marginRight: 3 },
+  content: { flex: 1, minHeight: 64, justifyContent: 'center', paddingLeft: 2, paddingVertical: spacing.md },
+  schedule: { columnGap: spacing.sm },
+  horses: { flexShrink: 1 },
+  menu: {
+    width: 58,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.sm,
+  },
+  emptyAvatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textMuted,
+  },
+}));
