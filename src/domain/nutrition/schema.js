@@ -10,6 +10,7 @@ import {
 } from '../records/fieldSchemas';
 
 export const FEED_SLOT_LABELS = { morning: 'Morning', midday: 'Midday', evening: 'Evening', night: 'Night' };
+export const FEED_SLOTS = Object.keys(FEED_SLOT_LABELS);
 export const FEED_KIND_LABELS = { feed: 'Feed', supplement: 'Supplement' };
 export const FEED_UNIT_LABELS = {
   kg: 'kg',
@@ -45,3 +46,8 @@ export const feedLogSchema = rationSchema.extend({
   givenBy: idSchema,
   givenAt: instantSchema,
 });
+
+/** One log per item and date: a second tick, on any phone, writes to the same document. */
+export function getFeedLogId(feedPlanItemId, date) {
+  return `${feedPlanItemId}_${date}`;
+}
