@@ -30,6 +30,9 @@ export const BREEDING_EVENT_LABELS = {
 // While a cycle has one of these statuses, `mareLocks/{mareId}` holds `{ cycleId }`.
 export const ACTIVE_CYCLE_STATUSES = ['open', 'pregnant'];
 
+export const DEFAULT_EMBRYO_AGE_DAYS = 7;
+
+// A name beside a horse id is a copy, for a reader with whom that horse is not shared.
 export const breedingCycleSchema = z.object({
   mareId: idSchema,
   stallionId: optionalIdSchema,
@@ -51,12 +54,14 @@ export const breedingEventSchema = z.object({
 
 export const embryoSchema = z.object({
   cycleId: optionalIdSchema,
+  flushEventId: optionalIdSchema,
   donorMareId: optionalIdSchema,
   donorMareName: optionalTextSchema,
   sireId: optionalIdSchema,
   sireName: optionalTextSchema,
   label: z.string(),
-  ageDays: z.int().default(7),
+  ageDays: z.int().default(DEFAULT_EMBRYO_AGE_DAYS),
   status: makeEnum(EMBRYO_STATUS_LABELS).default('stored'),
   recipientMareId: optionalIdSchema,
+  transferCycleId: optionalIdSchema,
 });
