@@ -8,6 +8,7 @@ import { getGreeting } from '../../domain/time/greeting';
 import { useClock, useToday } from '../../hooks/useClock';
 import { selectStable, selectUser } from '../../store/session/selectors';
 import { SPACING } from '../../theme/tokens';
+import { NotificationsButton } from '../notifications/NotificationsButton';
 
 export function TodayHeader() {
   const navigation = useNavigation();
@@ -26,6 +27,7 @@ export function TodayHeader() {
           {greeting}, {getShortName(displayName)}
         </Text>
       </Column>
+      <NotificationsButton />
       <IconButton label="Settings" onPress={() => navigation.navigate('Settings')}>
         <Text variant="heading" color="primary" allowFontScaling={false}>
           {getInitials(displayName)}
