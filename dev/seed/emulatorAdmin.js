@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import { splitIntoChunks } from '../../src/domain/arrays';
 import { encodeInstants } from '../../src/domain/records/instants';
 import { getRecordPath } from '../../src/domain/records/paths';
@@ -18,8 +18,13 @@ process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${backendConfig.ports.firestore
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${backendConfig.ports.auth}`;
 initializeApp({ projectId: backendConfig.projectId });
 
+/** The emulator fails a write with CANCELLED when a listener that it notifies has just disconnected. */
+function retryIfCancelled(write) {
+  return write().catch((error) => (error.code === GrpcStatus.CANCELLED ? write() : Promise.reject(error)));
+}
+
 export function writeDocument(path, fields) {
-  return getFirestore().doc(path).set(encodeInstants(fields));
+  return retryIfCancelled(() => getFirestore().doc(path).set(encodeInstants(fields)));
 }
 
 /** Writes `fieldsList` as records of `collection`, completed by `buildRecord`, and returns them. */
@@ -30,7 +35,7 @@ export async function seedRecords(stableId, collection, fieldsList) {
     for (const { id, ...fields } of chunk) {
       batch.set(getFirestore().doc(getRecordPath(stableId, collection, id)), encodeInstants(fields));
     }
-    await batch.commit();
+    await retryIfCancelled(() => batch.commit());
   }
   return records;
 }

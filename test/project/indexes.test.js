@@ -62,9 +62,11 @@ function listDeclaredIndexes() {
       formatIndex(collectionGroup, queryScope, fields.map(formatField)),
     ),
     ...indexConfig.fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
-      indexes.map((index) =>
-        formatIndex(collectionGroup, index.queryScope, [formatField({ fieldPath, ...index })]),
-      ),
+      indexes
+        .filter(({ queryScope }) => queryScope === 'COLLECTION_GROUP')
+        .map((index) =>
+          formatIndex(collectionGroup, index.queryScope, [formatField({ fieldPath, ...index })]),
+        ),
     ),
   ];
 }
@@ -75,6 +77,15 @@ test('firestore.indexes.json declares exactly the indexes that the queries need'
   );
 
   expect(new Set(listDeclaredIndexes())).toEqual(new Set(requiredIndexes.filter(Boolean)));
+});
+
+// An override replaces the automatic indexes of its field.
+test('each collection-group override keeps the index for queries on one collection', () => {
+  const incompleteOverrides = indexConfig.fieldOverrides.filter(
+    ({ ttl, indexes }) => !ttl && !indexes.some(({ queryScope }) => queryScope === 'COLLECTION'),
+  );
+
+  expect(incompleteOverrides).toEqual([]);
 });
 
 test('no query is declared outside a queries.js and the two SDK adapters', () => {

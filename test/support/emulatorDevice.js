@@ -9,6 +9,7 @@ import { addCleanup } from './setup/cleanup';
 import { startTcpProxy } from './tcpProxy';
 
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
+const RECONNECT_INTERVAL_MS = 8000;
 
 // The SDK logs each cut connection and each denial, which the tests cause on purpose.
 setLogLevel('silent');
@@ -29,7 +30,15 @@ export async function createEmulatorDevice() {
   const firebaseServices = createFirebaseServices(clients);
   const services = { ...createDeviceServices(firebaseServices), ...firebaseServices };
 
+  // The emulator's gRPC stream can stall, or miss a write, when another client's stream is cut.
+  // Reopening it inside the SDK recovers without restarting the app's listeners.
+  const reconnectTimer = setInterval(() => {
+    services.database.setNetworkEnabled(false);
+    services.database.setNetworkEnabled(services.network.getValue());
+  }, RECONNECT_INTERVAL_MS);
+
   addCleanup(async () => {
+    clearInterval(reconnectTimer);
     await deleteApp(clients.app);
     proxies.forEach((proxy) => proxy.stopProxy());
   });

@@ -23,7 +23,7 @@ const MEMBERS = [
 // The SDK logs each denial.
 sdk.setLogLevel('silent');
 
-export const projectId = `demo-rules-${createRandomId().slice(0, 8)}`;
+const projectId = `demo-rules-${createRandomId().slice(0, 8)}`;
 const firestoresByUserId = new Map();
 let environment;
 
@@ -152,7 +152,23 @@ export async function createRulesStable(recordsByCollection = {}) {
   await seedDocuments([
     [`stables/${stableId}`, { name: 'Hilltop', timeZone: 'Europe/London', ownerId: 'anna' }],
     ['stables/other/members/otherManager', { userId: 'otherManager', role: 'owner', status: 'active' }],
+    [`stables/${stableId}/invitations/pending`, { inviteEmail: 'invitedUser@test.example', role: 'member' }],
     ...new Map(recordDocuments),
   ]);
   return { stableId, actAs: (userId) => actInStable(stableId, userId) };
+}
+
+/** Returns `{ lineNumber, isGranted, isDenied }` for each allow statement, over this file's requests so far. */
+export async function fetchRuleCoverage() {
+  const response = await fetch(
+    `http://127.0.0.1:${backendConfig.ports.firestore}/emulator/v1/projects/${projectId}:ruleCoverage`,
+  );
+  const { report } = await response.json();
+  const lines = readFileSync('firestore.rules', 'utf8').split('\n');
+  const lineNumbers = lines.flatMap((line, index) => (line.trim().startsWith('allow ') ? [index + 1] : []));
+  return lineNumbers.map((lineNumber) => {
+    const { values = [] } = report.find(({ sourcePosition }) => sourcePosition.line === lineNumber);
+    const decisions = values.map(({ value }) => value.boolValue === true);
+    return { lineNumber, isGranted: decisions.includes(true), isDenied: decisions.includes(false) };
+  });
 }

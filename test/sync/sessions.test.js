@@ -8,6 +8,7 @@ import { startMemoryClient } from '../support/client';
 import { buildHorse, buildNote, buildTask } from '../support/factories';
 import { editBella } from '../support/horseEdits';
 import { createMemoryStable, getMemoryAccount } from '../support/memoryStable';
+import { readStoredText } from '../support/storedText';
 
 let stable;
 
@@ -17,11 +18,6 @@ beforeEach(() => {
     notes: [buildNote({ text: 'Left fore is warm' })],
   });
 });
-
-async function readStoredText(client) {
-  await client.store.persistor.flush();
-  return [...client.services.storage.values.values()].join();
-}
 
 async function startClientWithExpiredQueue() {
   const client = await startMemoryClient(stable);

@@ -3,6 +3,7 @@ import { createStyles } from '../../theme/theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** The large title of a screen, with its buttons as `children`. */
 export function ScreenHeader({ title, subtitle, children }) {
@@ -27,6 +28,17 @@ export function ScreenHeader({ title, subtitle, children }) {
 export function BackButton() {
   const navigation = useNavigation();
   return <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+export function CancelButton() {
+  const navigation = useNavigation();
+  return (
+    <Touchable label="Cancel" onPress={() => navigation.goBack()} style={useStyles().cancel}>
+      <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
+        Cancel
+      </Text>
+    </Touchable>
+  );
 }
 
 /** The top bar of a pushed screen: Back or `leading`, an optional centred title, and buttons as `children`. */
@@ -60,9 +72,10 @@ export function NavigationBar({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  cancel: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   bar: { minHeight: 60, paddingHorizontal: spacing.lg },
-  side: { flexGrow: 1, minWidth: 56 },
-  title: { flexShrink: 1 },
+  side: { flex: 1, minWidth: 64 },
+  title: { flexShrink: 1, maxWidth: '56%' },
 }));

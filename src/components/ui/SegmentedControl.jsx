@@ -44,8 +44,18 @@ export function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.surfaceMuted },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.control - 3 },
+  track: {
+    paddingHorizontal: 3,
+    flexDirection: 'row',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control - 3,
+  },
   selected: { backgroundColor: colors.segment, boxShadow: shadows.raised },
 }));

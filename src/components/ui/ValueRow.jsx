@@ -47,5 +47,5 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   label: { maxWidth: '45%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 }));

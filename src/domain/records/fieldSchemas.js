@@ -2,7 +2,8 @@
 // validates each document that is read. Limits on user input belong in form schemas and the rules.
 import { z } from 'zod';
 
-export const idSchema = z.string().regex(/^[\w:-]{1,128}$/);
+// Firestore reserves ids of the form __name__.
+export const idSchema = z.string().regex(/^(?!__.*__$)[\w:-]{1,128}$/);
 export const dateSchema = z.iso.date();
 export const instantSchema = z.number();
 export const flagSchema = z.boolean().default(false);

@@ -8,7 +8,7 @@ import { SPACING } from '../../../theme/tokens';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { Screen, ScreenFooter } from '../Screen';
-import { NavigationBar } from '../ScreenHeader';
+import { CancelButton, NavigationBar } from '../ScreenHeader';
 import { FormError } from './FieldMessage';
 import { FormScrollView } from './FormScrollView';
 
@@ -68,10 +68,7 @@ export function FormScreen({
   return (
     <FormProvider {...form}>
       <Screen footer={footer}>
-        <NavigationBar
-          title={title}
-          leading={<Button title="Cancel" variant="plain" isCompact onPress={() => navigation.goBack()} />}
-        />
+        <NavigationBar title={title} leading={<CancelButton />} />
         <FormScrollView>{children}</FormScrollView>
         <ConfirmDialog
           isVisible={blockedAction !== null}

@@ -81,7 +81,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.border,
   },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.md },
 }));
