@@ -11,17 +11,21 @@ const SAMPLE_CONTACTS = [
 
 const LIMITED_CONTACT_COUNT = 2;
 
-/** A phone's address book. With the "limited" `permission` it lists two contacts until more are shared. */
+/**
+ * A phone's address book. With the "limited" `permission` it lists two contacts until more are shared.
+ * In the browser preview, setting the global `contactsPermission` overrides `permission`.
+ */
 export function createFakeDeviceContacts({ permission = 'granted', contacts = SAMPLE_CONTACTS } = {}) {
-  let sharedCount = permission === 'limited' ? LIMITED_CONTACT_COUNT : contacts.length;
+  const getPermission = () => globalThis.contactsPermission ?? permission;
+  let sharedCount = LIMITED_CONTACT_COUNT;
   return {
-    requestPermission: async () => permission,
+    requestPermission: async () => getPermission(),
 
     async listContacts() {
-      if (permission === 'denied') {
+      if (getPermission() === 'denied') {
         throw new Error('listContacts requires a permission other than "denied"');
       }
-      return contacts.slice(0, sharedCount);
+      return getPermission() === 'limited' ? contacts.slice(0, sharedCount) : contacts;
     },
 
     async shareMoreContacts() {

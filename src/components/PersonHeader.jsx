@@ -1,10 +1,15 @@
+import { View } from 'react-native';
+import { createStyles } from '../theme/theme';
 import { Avatar, Column, Row, Text } from './ui';
 
 /** The top of a person's detail screen. `children` are the details under the name. */
 export function PersonHeader({ name, children }) {
+  const styles = useStyles();
   return (
     <Column align="center" gap="xs">
-      <Avatar name={name} size={84} />
+      <View style={styles.ring}>
+        <Avatar name={name} size={80} />
+      </View>
       <Text variant="largeTitle" role="heading" align="center" maxFontSizeMultiplier={1.4}>
         {name}
       </Text>
@@ -14,3 +19,7 @@ export function PersonHeader({ name, children }) {
     </Column>
   );
 }
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  ring: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.surface },
+}));

@@ -74,6 +74,17 @@ describe('a mention', () => {
     expect(await listNotifications(account.id)).toEqual([]);
   });
 
+  test('notifies a limited member in the thread of a shared horse', async () => {
+    await seedRecords(stableId, 'horses', [buildHorse()]);
+    const vet = await seedMember(stableId, { role: 'limited', sharedHorseIds: ['bella'] });
+
+    await runTrigger({ ...buildMention(vet.id), channel: 'horse:bella', horseId: 'bella' });
+
+    expect(await listNotifications(vet.id)).toMatchObject([
+      { title: 'Anna mentioned you in Bella’s thread' },
+    ]);
+  });
+
   test('does not notify of a message that no longer exists', async () => {
     await runTrigger({ ...buildMention(member.id), id: 'absentMessage' });
 
@@ -192,6 +203,15 @@ describe('an alert', () => {
 
     expect(await listNotifications(member.id)).toEqual([]);
   });
+});
+
+test.each([
+  ['tasks', () => buildTask({ assigneeId: member.id }), 'task'],
+  ['notes', () => buildNote({ pinned: true, isAlert: true }), 'alert'],
+])('a write to %s runs its notification trigger in the emulator', async (collection, buildFields, type) => {
+  await seedRecords(stableId, collection, [{ ...buildFields(), updatedBy: manager.id }]);
+
+  expect(await waitUntil(async () => (await listNotifications(member.id))[0])).toMatchObject({ type });
 });
 
 test('a push token moves to the next user who registers it', async () => {

@@ -1,10 +1,12 @@
+import { markChannelRead } from '../../src/store/chat/readMarkers';
 import { selectChannelSummary, selectMessages } from '../../src/store/chat/selectors';
 import { deleteMessage, sendMessage } from '../../src/store/chat/thunks';
 import { selectNotifications, selectUnreadNotificationCount } from '../../src/store/notifications/selectors';
 import { buildMessageSeries, openChannel, sendText, waitForTexts } from '../support/chat';
 import { startClient } from '../support/client';
-import { seedMember, seedRecords, seedStable } from '../support/emulatorData';
+import { readDocument, seedMember, seedRecords, seedStable } from '../support/emulatorData';
 import { createEmulatorDevice } from '../support/emulatorDevice';
+import { waitUntil } from '../support/waitUntil';
 
 let stableId;
 let member;
@@ -64,6 +66,16 @@ test('mentioning a person twice in a message gives them one notification', async
   expect(memberClient.select(selectNotifications)).toMatchObject([
     { title: 'Anna mentioned you in the stable chat' },
   ]);
+});
+
+test('a read marker stores the server time of the latest message', async () => {
+  sendText(managerClient, 'Hay is here');
+  await Promise.all([waitForTexts(memberClient, 1), waitForPreview('Hay is here')]);
+
+  memberClient.dispatch(markChannelRead('stable'));
+
+  const marker = await waitUntil(() => readDocument(`users/${member.id}/readMarkers/${stableId}_stable`));
+  expect(marker.lastReadAt).toBe(memberClient.select(selectChannelSummary, 'stable').lastMessageAt);
 });
 
 test('a message that the manager removes leaves the thread and its preview', async () => {

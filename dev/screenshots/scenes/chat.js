@@ -104,6 +104,21 @@ export const CHAT_SCENES = [
     },
   },
   {
+    name: 'chat/thread-not-cached',
+    async play(app) {
+      await app.openTab('Chat');
+      await app.setOffline(true);
+      await openThread(app, 'Ember');
+    },
+  },
+  {
+    name: 'chat/thread-loading',
+    async play(app) {
+      await app.page.route(/:runQuery/, () => {});
+      await openThread(app, 'Ember');
+    },
+  },
+  {
     name: 'chat/thread-empty',
     getAccount: getNewManager,
     async play(app) {

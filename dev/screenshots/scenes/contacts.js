@@ -48,6 +48,15 @@ export const CONTACT_SCENES = [
       await app.press('Hugh Pemberton', 'checkbox');
     },
   },
+  ...['denied', 'limited'].map((permission) => ({
+    name: `contacts/import-${permission}`,
+    async play(app) {
+      await app.page.evaluate((contactsPermission) => {
+        globalThis.contactsPermission = contactsPermission;
+      }, permission);
+      await pressAll(app, ['Contacts', 'Import from device']);
+    },
+  })),
   {
     name: 'contacts/on-horse',
     async play(app) {

@@ -1,5 +1,5 @@
 import { createRandomId } from '../../seed/buildRecord';
-import { seedAccount, seedMember, seedStable } from '../../seed/emulatorAdmin';
+import { seedAccount, seedMember, seedRecords, seedStable } from '../../seed/emulatorAdmin';
 import { seedInvitation } from '../../seed/team';
 import { pressAll } from '../pressAll';
 
@@ -23,6 +23,25 @@ function buildInvitationScene({ emailVerified, play, ...scene }) {
       await app.fillField('Password', password);
       await app.press('Sign in');
       await play(app);
+    },
+  };
+}
+
+function buildRemovalScene() {
+  let stableId;
+  let account;
+  return {
+    name: 'team/removed',
+    async getAccount() {
+      ({ stableId } = await seedStable());
+      account = await seedMember(stableId);
+      return account;
+    },
+    async play(app) {
+      await seedRecords(stableId, 'members', [
+        { ...account, userId: account.id, role: 'member', status: 'removed' },
+      ]);
+      await app.waitForText('Your access has changed');
     },
   };
 }
@@ -79,6 +98,7 @@ export const TEAM_SCENES = [
     play: (app) => pressAll(app, ['Team', 'Dr Okafor', 'Change role or horses', 'Shared horses']),
   },
   { name: 'team/transfer', play: (app) => pressAll(app, ['Team', 'Tom Mercer', 'Transfer ownership']) },
+  buildRemovalScene(),
   buildInvitationScene({
     name: 'team/accept-invite',
     isMainState: true,

@@ -9,8 +9,9 @@ import { readMembership, requireMembership } from '../common/callable';
 import { readDocument, runTransaction } from '../common/documents';
 import { checkRateLimit } from '../common/rateLimits';
 import { readRecord, writeRecord } from '../common/records';
+import { updateLiveRecord } from '../common/updateLiveRecord';
 import { buildInvitationMail } from './invitationMail';
-import { locateInvitation, updateInvitation } from './invitations';
+import { locateInvitation } from './invitations';
 import { resolveAccess } from './resolveAccess';
 
 const MAX_INVITATIONS_PER_DAY = 100;
@@ -60,7 +61,10 @@ export async function inviteMember({ stableId, email, role, sharedHorseIds }, { 
     return { isMailSent: true };
   } catch (error) {
     warn(`Invitation mail for stableId ${stableId} failed: ${error.message}`);
-    await updateInvitation({ stableId, email }, { hasMailFailed: true });
+    await updateLiveRecord({
+      ...locateInvitation({ stableId, email }),
+      changedFields: { hasMailFailed: true },
+    });
     return { isMailSent: false };
   }
 }

@@ -7,7 +7,7 @@ import { selectTimeZone } from '../../store/session/selectors';
 import { createStyles } from '../../theme/theme';
 import { Column, ListRow, Text } from '../ui';
 
-function ReceivedTime({ receivedAt, isUnread }) {
+export function ReceivedTime({ receivedAt, isUnread }) {
   const timeZone = useSelector(selectTimeZone);
   const today = useToday();
   const date = toCalendarDate(receivedAt, timeZone);

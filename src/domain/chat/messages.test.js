@@ -65,6 +65,12 @@ describe('findFirstUnreadId', () => {
     expect(findFirstUnreadId(buildMessages(['tom', '07:05'], ['anna', '07:06']), range)).toBeUndefined();
   });
 
+  test('waits for an earlier page that could hold unread messages', () => {
+    expect(
+      findFirstUnreadId(buildMessages(['tom', '07:05']), { ...range, hasEarlierMessages: true }),
+    ).toBeUndefined();
+  });
+
   test('skips a message that arrived while the thread was open', () => {
     expect(findFirstUnreadId(buildMessages(['tom', '08:05']), range)).toBeUndefined();
   });

@@ -9,12 +9,16 @@ function isSameGroup(previousMessage, message) {
   );
 }
 
-/** Returns the id of the first of `messages` between `lastReadAt` and `openedAt` that `userId` has not replied to. */
-export function findFirstUnreadId(messages, { userId, lastReadAt, openedAt }) {
+/**
+ * Returns the id of the first of `messages` between `lastReadAt` and `openedAt` that `userId` has not
+ * replied to. The result is undefined while the unread messages could begin on an earlier page.
+ */
+export function findFirstUnreadId(messages, { userId, lastReadAt, openedAt, hasEarlierMessages }) {
   const lastOwnIndex = messages.findLastIndex(({ authorId }) => authorId === userId);
-  return messages
-    .slice(lastOwnIndex + 1)
-    .find(({ createdAt }) => createdAt > lastReadAt && createdAt <= openedAt)?.id;
+  const unreadIndex = messages.findIndex(
+    ({ createdAt }, index) => index > lastOwnIndex && createdAt > lastReadAt && createdAt <= openedAt,
+  );
+  return unreadIndex === 0 && hasEarlierMessages ? undefined : messages[unreadIndex]?.id;
 }
 
 /**

@@ -46,7 +46,7 @@ function ContactList({ entries }) {
       <ScreenBlock>
         <SearchField
           label="Search contacts"
-          placeholder="Name, company, phone or email"
+          placeholder="Name, company or number"
           value={query}
           onChange={setQuery}
         />

@@ -56,7 +56,7 @@ function PasswordDeletionForm({ email }) {
   return (
     <DeletionForm form={form} getCredentials={({ password }) => ({ email, password })}>
       <FormCard>
-        <PasswordField autoComplete="current-password" hint={`Enter the password of ${email} to confirm.`} />
+        <PasswordField autoComplete="current-password" hint={`Enter the password for ${email} to confirm.`} />
       </FormCard>
     </DeletionForm>
   );

@@ -62,7 +62,7 @@ export function OpenStableSection({ stable }) {
         )}
         <SettingsRow
           title="Team"
-          subtitle={isManager ? 'Invite people, or transfer ownership to leave' : undefined}
+          subtitle={isManager ? 'Invite people or transfer ownership' : undefined}
           icon="account-group-outline"
           routeName="Team"
         />

@@ -92,6 +92,9 @@ export const selectUnsentReadMarker = createSelector([selectReadMarkers], (readM
  */
 export const selectChannelCursor = (state, channel) => selectCursor(state, 'messages')?.[channel];
 
+export const selectHasEarlierMessages = (state, channel) =>
+  selectChannelCursor(state, channel)?.hasEarlierMessages ?? false;
+
 const sortMessages = weakMapMemoize((messages) =>
   [...messages].sort(
     (first, second) => first.createdAt - second.createdAt || compareKeys(first.id, second.id),

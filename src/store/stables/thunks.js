@@ -57,7 +57,7 @@ function indexActiveMemberships(memberDocuments, previousMemberships) {
 
 /** Stores the user's `memberDocuments`, explains any lost access, and purges the stables that they left. */
 export function receiveMemberships(memberDocuments) {
-  return async (dispatch, getState, { stateStorage }) => {
+  return async (dispatch, getState, { mediaFiles, stateStorage }) => {
     const state = getState();
     const previousMemberships = selectMemberships(state) ?? {};
     const memberships = indexActiveMemberships(memberDocuments, previousMemberships);
@@ -72,6 +72,7 @@ export function receiveMemberships(memberDocuments) {
       const notice = describeAccessLoss({ previousMembership, membership, stableName });
       if (notice) {
         dispatch(setAccessNotice(notice));
+        mediaFiles.clearImageCache();
       }
       if (!membership) {
         dispatch(clearViewState(stableId));

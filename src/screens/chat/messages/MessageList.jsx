@@ -1,17 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useImperativeHandle, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useCallback, useImperativeHandle, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Column, IconButton } from '../../../components/ui';
-import { useIsAppActive } from '../../../hooks/useIsAppActive';
-import { markChannelRead } from '../../../store/chat/readMarkers';
 import { selectUnreadMessageCount } from '../../../store/chat/selectors';
-import { selectUnreadNotificationCount } from '../../../store/notifications/selectors';
-import { SPACING } from '../../../theme/tokens';
+import { createStyles } from '../../../theme/theme';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 import { EarlierMessagesButton, NoMessages } from './ThreadStates';
 import { useEarlierMessages } from './useEarlierMessages';
+import { useReadTracking } from './useReadTracking';
 import { useThreadRows } from './useThreadRows';
 import { useThreadScroll } from './useThreadScroll';
 
@@ -19,7 +16,7 @@ const getRowKey = (row) => row.message.id;
 
 /** `ref` receives `{ scrollToNewest }`. The list is inverted, so an earlier page is appended and moves nothing. */
 export function MessageList({ ref, channel }) {
-  const dispatch = useDispatch();
+  const styles = useStyles();
   const rows = useThreadRows(channel);
   const { scrollProps, isAtNewest, scrollToNewest } = useThreadScroll(rows);
   const earlierMessages = useEarlierMessages(channel);
@@ -28,15 +25,7 @@ export function MessageList({ ref, channel }) {
   useImperativeHandle(ref, () => ({ scrollToNewest }));
 
   const unreadMessageCount = useSelector((state) => selectUnreadMessageCount(state, channel));
-  const unreadNotificationCount = useSelector(selectUnreadNotificationCount);
-  const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
-  const isReading = isFocused && isAppActive && isAtNewest;
-  useEffect(() => {
-    if (isReading) {
-      dispatch(markChannelRead(channel));
-    }
-  }, [dispatch, channel, isReading, rows, unreadNotificationCount]);
+  useReadTracking({ channel, isAtNewest });
 
   return (
     <Column isFlexible>
@@ -73,7 +62,14 @@ export function MessageList({ ref, channel }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  newestButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.sm },
-});
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  newestButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.sm,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.textMuted,
+  },
+}));

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { loadEarlierMessages } from '../../../store/chat/messageCache';
-import { selectChannelCursor } from '../../../store/chat/selectors';
+import { selectHasEarlierMessages } from '../../../store/chat/selectors';
 import { selectIsOnline } from '../../../store/session/selectors';
 
 /** Returns `loadEarlier()` and its `status`: "complete", "offline", "idle", "loading" or "failed". */
 export function useEarlierMessages(channel) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const hasEarlierMessages = useSelector((state) => selectChannelCursor(state, channel)?.hasEarlierMessages);
+  const hasEarlierMessages = useSelector((state) => selectHasEarlierMessages(state, channel));
   const [requestStatus, setRequestStatus] = useState('idle');
   const connectionStatus = isOnline ? requestStatus : 'offline';
   const status = hasEarlierMessages ? connectionStatus : 'complete';

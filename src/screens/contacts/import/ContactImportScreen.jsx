@@ -48,10 +48,10 @@ export function ContactImportScreen({ navigation }) {
         hasEntries && <ImportFooter selectedCount={selectedContacts.length} onImport={importSelection} />
       }
     >
-      <NavigationBar title="Import from device" subtitle={hasEntries && 'Only those you pick are saved'} />
+      <NavigationBar title="Import from device" subtitle={hasEntries && 'Saves only your picks'} />
       {status === 'limited' && (
         <ScreenBlock>
-          <Notice tone="info" message="You’ve shared only some contacts. Choose more" onPress={shareMore} />
+          <Notice tone="info" message="Only some are shared. Choose more" onPress={shareMore} />
         </ScreenBlock>
       )}
       {status === 'loading' && (
