@@ -1,6 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { encodeVariant } from '../../src/domain/media/encoding';
-import { PHOTO_MIME_TYPE } from '../../src/domain/media/limits';
+import { PHOTO_MIME_TYPE, VIDEO_MIME_TYPE } from '../../src/domain/media/limits';
 import { buildRemoteId } from '../../src/domain/media/remoteIds';
 import { parseScope } from '../../src/domain/media/scopes';
 import { buildHorseSceneSvg } from '../../src/theme/horseScene';
@@ -40,7 +41,7 @@ export function drawHorsePicture({ colour = 'Bay', poseIndex = 0 } = {}) {
 }
 
 /** Encodes `image`, a Buffer or a path, as the app would. Resolves to `{ bytes, mimeType, byteCount }`. */
-export async function encodePhoto(image, variant) {
+async function encodePhoto(image, variant) {
   async function encodeJpeg({ width, height, quality }) {
     const bytes = await sharp(image)
       .resize(width, height)
@@ -52,7 +53,7 @@ export async function encodePhoto(image, variant) {
 }
 
 /** Stores a file on the media server for `owner`, which is `{ stableId, scope, authorId }`. Returns its remote id. */
-export async function seedFile(owner, { bytes, mimeType }) {
+async function seedFile(owner, { bytes, mimeType }) {
   const remoteId = buildRemoteId({ ...owner, randomId: createRandomId() });
   const url = await createFakeObjectStorage().createUploadUrl(remoteId, {
     mimeType,
@@ -62,21 +63,17 @@ export async function seedFile(owner, { bytes, mimeType }) {
   return remoteId;
 }
 
-/** Seeds an uploaded photo of `image`, or else of the horse scene, and returns its media id. */
-export async function seedPhoto({ id, stableId, scope, authorId, image, colour, poseIndex }) {
-  const source = image ?? (await drawHorsePicture({ colour, poseIndex }));
-  const { width, height } = await sharp(source).metadata();
-  const seedVariant = async (variant) =>
-    seedFile({ stableId, scope, authorId }, await encodePhoto(source, variant));
+/** `image` becomes the thumbnail. Returns the media id. */
+async function seedMedia({ stableId, scope, authorId, image, displayFile, ...fields }) {
+  const owner = { stableId, scope, authorId };
+  const { width, height } = await sharp(image).metadata();
   const [media] = await seedRecords(stableId, 'media', [
     {
-      id,
-      kind: 'photo',
-      scope,
+      ...fields,
+      ...owner,
       horseId: parseScope(scope).horseId,
-      authorId,
-      remoteId: await seedVariant('display'),
-      thumbnailRemoteId: await seedVariant('thumbnail'),
+      remoteId: await seedFile(owner, displayFile),
+      thumbnailRemoteId: await seedFile(owner, await encodePhoto(image, 'thumbnail')),
       width,
       height,
       uploadState: 'uploaded',
@@ -84,4 +81,30 @@ export async function seedPhoto({ id, stableId, scope, authorId, image, colour, 
     },
   ]);
   return media.id;
+}
+
+/** Seeds an uploaded photo of `image`, or else of the horse scene. `fields` is `{ id?, stableId, scope, authorId }`. */
+export async function seedPhoto({ image, colour, poseIndex, ...fields }) {
+  const source = image ?? (await drawHorsePicture({ colour, poseIndex }));
+  return seedMedia({
+    ...fields,
+    kind: 'photo',
+    image: source,
+    displayFile: await encodePhoto(source, 'display'),
+  });
+}
+
+/** Seeds an uploaded video that holds `bytes`, or else a slow zoom on the horse scene. */
+export async function seedVideo({ bytes, ...fields }) {
+  const displayFile = {
+    bytes: bytes ?? (await readFile('dev/seed/salesVideo.mp4')),
+    mimeType: VIDEO_MIME_TYPE,
+  };
+  return seedMedia({
+    ...fields,
+    kind: 'video',
+    durationSec: 4,
+    image: await drawHorsePicture({ colour: 'Grey' }),
+    displayFile,
+  });
 }

@@ -1,8 +1,10 @@
+import { getListingScope } from '../../src/domain/media/scopes';
 import { buildSlug } from '../../src/domain/sales/listings';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time/calendar';
 import { PUBLIC_BASE_URL } from '../functions/publicUrls';
 import { createRandomId } from './buildRecord';
 import { seedRecords, writeDocument } from './emulatorAdmin';
+import { seedVideo } from './photos';
 
 const CASIMIR_DESCRIPTION = [
   'A careful, rideable gelding with clear rounds to 1.30 m. He hacks alone, loads well and would suit an ambitious amateur.',
@@ -40,15 +42,20 @@ export async function seedPublicListing(stableId, fields) {
 }
 
 /** Returns the address of the published sales page. */
-export async function seedSales({ stableId }) {
+export async function seedSales({ stableId, accounts }) {
   const now = Date.now();
+  const videoId = await seedVideo({
+    stableId,
+    scope: getListingScope('casimir-sale'),
+    authorId: accounts.manager.id,
+  });
   const { publicUrl } = await seedPublicListing(stableId, {
     id: 'casimir-sale',
     horseId: 'casimir',
     price: 4_800_000,
     currency: 'EUR',
     description: CASIMIR_DESCRIPTION,
-    mediaIds: ['casimir-0', 'casimir-1', 'casimir-2', 'casimir-3'],
+    mediaIds: ['casimir-0', 'casimir-1', 'casimir-2', videoId],
     location: 'Cotswolds, UK',
     contactPhone: '+44 1632 960123',
     createdAt: now - 12 * DAY_MS,

@@ -1,17 +1,16 @@
-import { useSelector } from 'react-redux';
-import { selectIsLoaded } from '../store/records/selectors';
+import { SyncBanner } from './sync/SyncBanner';
 import { NavigationBar, Screen, ScreenBlock, SkeletonList } from './ui';
 import { UnavailableScreen } from './UnavailableScreen';
 
-/** Replaces a screen whose record is not in the cache. Until `collection` has loaded, it may still arrive. */
-export function MissingRecordScreen({ collection, recordName }) {
-  const isLoaded = useSelector((state) => selectIsLoaded(state, collection));
-  if (isLoaded) {
+/** Replaces a screen whose record is not in the cache. While `isLoading`, it may still arrive. */
+export function MissingRecordScreen({ recordName, isLoading }) {
+  if (!isLoading) {
     return <UnavailableScreen recordName={recordName} />;
   }
   return (
     <Screen>
       <NavigationBar />
+      <SyncBanner />
       <ScreenBlock>
         <SkeletonList />
       </ScreenBlock>

@@ -10,9 +10,11 @@ import { createVideoPlayer } from 'expo-video';
 import { UserFacingError } from '../domain/errors';
 import { encodeVariant, fitSize } from '../domain/media/encoding';
 import { MAX_VIDEO_DURATION_SEC, PHOTO_MIME_TYPE, VIDEO_MIME_TYPE } from '../domain/media/limits';
+import { applyTimeout } from './requests';
 
 const MEDIA_TYPE_BY_KIND = { photo: 'images', video: 'videos' };
 const MAX_RECORDED_EDGE = 1600;
+const VIDEO_LOAD_TIMEOUT_MS = 30_000;
 
 async function launchPicker({ source, kinds, maxCount }) {
   const options = {
@@ -67,10 +69,24 @@ function saveVariant(image, variant) {
   return encodeVariant({ variant, sourceSize: image, encodeJpeg });
 }
 
+/** On iOS a player returns no frame until it has loaded its video. */
+function waitUntilLoaded(player) {
+  const loading = new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'readyToPlay') {
+        resolve();
+      } else if (status === 'error') {
+        reject(new Error(`The video failed to load: ${error?.message}`));
+      }
+    });
+  });
+  return applyTimeout(loading, VIDEO_LOAD_TIMEOUT_MS);
+}
+
 async function renderPoster({ uri, durationSec }) {
-  const player = createVideoPlayer(null);
+  const player = createVideoPlayer(uri);
   try {
-    await player.replaceAsync(uri);
+    await waitUntilLoaded(player);
     const [frame] = await player.generateThumbnailsAsync([Math.min(1, durationSec / 2)]);
     return frame;
   } finally {

@@ -2,10 +2,10 @@ import { gzipSync } from 'node:zlib';
 import { source as axeSource } from 'axe-core';
 import sharp from 'sharp';
 import { launchBrowser } from '../../dev/browser';
-import { seedPhoto } from '../../dev/seed/photos';
+import { seedPhoto, seedVideo } from '../../dev/seed/photos';
 import { submitEnquiryForm } from '../support/buyer';
 import { listServerRecords } from '../support/emulatorData';
-import { fetchText, seedSale, seedVideo } from '../support/sales';
+import { fetchText, seedSale } from '../support/sales';
 import { addCleanup } from '../support/setup/cleanup';
 
 const MARKUP = '"><i>x</i>';
@@ -40,7 +40,7 @@ beforeAll(async () => {
     },
   });
   await Promise.all(['second', 'third'].map((id) => seedPhoto({ ...sale.mediaOwner, id, image })));
-  await seedVideo(sale.mediaOwner, Buffer.alloc(1000));
+  await seedVideo({ ...sale.mediaOwner, id: 'video' });
 });
 
 afterAll(() => browser.close());
@@ -112,6 +112,16 @@ test('a video is not requested before it is played', async () => {
   expect(
     responses.map((response) => response.url()).filter((url) => url.includes('/media/video')),
   ).not.toContain(`${sale.url}/media/video`);
+});
+
+test('a video plays', async () => {
+  const { page } = await openPage(sale.url);
+
+  const durationSec = await page
+    .locator('video')
+    .evaluate((video) => video.play().then(() => video.duration));
+
+  expect(durationSec).toBe(4);
 });
 
 test('the page makes no third-party request', async () => {

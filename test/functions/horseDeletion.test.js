@@ -1,6 +1,6 @@
 import { deleteHorseRecords } from '../../functions/src/horses/deleteHorseRecords';
 import { updateOffspring } from '../../functions/src/horses/updateOffspring';
-import { releaseMedia } from '../../functions/src/media/releaseMedia';
+import { releaseAttachment, releaseMedia } from '../../functions/src/media/releaseMedia';
 import { listServerRecords, readDocument, writeDocument } from '../support/emulatorData';
 import * as factories from '../support/factories';
 import { seedCollections, switchToIsolatedProject } from '../support/isolatedProject';
@@ -150,7 +150,20 @@ test.each([
     [collection]: [record],
   });
 
-  await releaseMedia({ stableId, previousIds: ['photo'], currentIds: [] });
+  await releaseMedia({ stableId, scopes: ['horse:bella'], previousIds: ['photo'], currentIds: [] });
+
+  expect((await getRecord('media', 'photo')).deleted).toBe(false);
+});
+
+test('a note that names a photo of another horse cannot release it', async () => {
+  const photo = factories.buildMedia({ id: 'photo', scope: 'horse:casimir', horseId: 'casimir' });
+  const { stableId, getRecord } = await seedCollections({ media: [photo] });
+
+  await releaseAttachment({
+    stableId,
+    record: factories.buildNote(),
+    previousRecord: factories.buildNote({ mediaId: 'photo' }),
+  });
 
   expect((await getRecord('media', 'photo')).deleted).toBe(false);
 });

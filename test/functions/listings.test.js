@@ -165,7 +165,7 @@ describe('a published listing', () => {
       await sendEnquiry();
     }
 
-    await expect(sendEnquiry()).rejects.toThrow('up to 100 enquiries a day');
+    await expect(sendEnquiry()).rejects.toThrow('limit of 100 enquiries a day');
   });
 });
 
@@ -190,7 +190,10 @@ test('deleting a listing deletes its enquiries', async () => {
 });
 
 describe('with SMTP down', () => {
-  const transports = { mailTransport: { sendMail: () => Promise.reject(new Error('ECONNREFUSED')) } };
+  const dependencies = {
+    publicBaseUrl: 'https://sales.example',
+    mailTransport: { sendMail: () => Promise.reject(new Error('ECONNREFUSED')) },
+  };
 
   async function seedEnquiryWrite() {
     const { stableId } = await seedListing();
@@ -205,14 +208,14 @@ describe('with SMTP down', () => {
   test('the enquiry trigger fails, so that the mail is retried', async () => {
     const { write } = await seedEnquiryWrite();
 
-    await expect(handleEnquiryWrite(write, transports)).rejects.toThrow('ECONNREFUSED');
+    await expect(handleEnquiryWrite(write, dependencies)).rejects.toThrow('ECONNREFUSED');
   });
 
   test('the manager is notified once, however often the trigger runs', async () => {
     const { ownerId, write } = await seedEnquiryWrite();
 
-    await handleEnquiryWrite(write, transports).catch(() => {});
-    await handleEnquiryWrite(write, transports).catch(() => {});
+    await handleEnquiryWrite(write, dependencies).catch(() => {});
+    await handleEnquiryWrite(write, dependencies).catch(() => {});
 
     expect(await readDocuments({ path: `users/${ownerId}/notifications` })).toMatchObject([
       { title: 'Marit de Wit asked about Bella' },

@@ -1,8 +1,8 @@
-import { seedPhoto } from '../../dev/seed/photos';
+import { seedPhoto, seedVideo } from '../../dev/seed/photos';
 import { readServerRecord, seedMember, seedRecords, writeDocument } from '../support/emulatorData';
 import { signInToEmulator } from '../support/emulatorDevice';
 import { buildHorse } from '../support/factories';
-import { fetchStatus, fetchText, seedSale, seedVideo } from '../support/sales';
+import { fetchStatus, fetchText, seedSale } from '../support/sales';
 
 const HORSE_FIELDS = {
   birthYear: 2018,
@@ -144,7 +144,7 @@ describe('media', () => {
     ['bytes=0-', 'bytes 0-4194303/5000000'],
   ])('a video answers the range %s with %s', async (range, expectedRange) => {
     const { url, mediaOwner } = await seedSale({ listingFields: { mediaIds: ['cover', 'video'] } });
-    await seedVideo(mediaOwner, Buffer.alloc(5_000_000));
+    await seedVideo({ ...mediaOwner, id: 'video', bytes: Buffer.alloc(5_000_000) });
 
     const { headers } = await fetch(`${url}/media/video`, { headers: { range } });
 

@@ -252,6 +252,18 @@ describe('Photos', () => {
     expect((await waitForEdit(stable, 'horses', 'bella')).photoIds).toEqual(expectedIds);
   });
 
+  test('adding a photo keeps one whose record has not synced yet', async () => {
+    const { stable } = await openBella('Overview', { horses: [buildHorse({ photoIds: ['unsynced'] })] });
+    await pressControl('Edit horse');
+
+    await pressControl('Add a photo');
+    await pressControl('Take a photo');
+    await screen.findByRole('button', { name: 'Photo 1' });
+    await pressControl('Save');
+
+    expect((await waitForEdit(stable, 'horses', 'bella')).photoIds).toEqual(['unsynced', expect.any(String)]);
+  });
+
   test('the viewer steps through the photos', async () => {
     await openBella('Overview', photoRecords);
 

@@ -1,8 +1,8 @@
 import { createRandomId } from '../../dev/seed/buildRecord';
-import { seedFile, seedPhoto } from '../../dev/seed/photos';
+import { seedPhoto } from '../../dev/seed/photos';
 import { seedPublicListing } from '../../dev/seed/sales';
 import { seedRecords, seedStable } from './emulatorData';
-import { buildHorse, buildMedia } from './factories';
+import { buildHorse } from './factories';
 
 /**
  * Seeds a stable that publishes the horse "bella" as the listing "listing", with the photo "cover".
@@ -23,19 +23,6 @@ export async function seedSale({ stableName, horseFields, listingFields, image }
     ...listingFields,
   });
   return { stableId, manager, url: publicUrl, mediaOwner };
-}
-
-/** Seeds the uploaded video "video", whose file holds `bytes`. */
-export async function seedVideo(mediaOwner, bytes) {
-  const remoteId = await seedFile(mediaOwner, { bytes, mimeType: 'video/mp4' });
-  const thumbnailRemoteId = await seedFile(mediaOwner, {
-    bytes: Buffer.from('poster'),
-    mimeType: 'image/jpeg',
-  });
-  const fields = { id: 'video', kind: 'video', horseId: null, durationSec: 30, uploadState: 'uploaded' };
-  await seedRecords(mediaOwner.stableId, 'media', [
-    buildMedia({ ...mediaOwner, ...fields, remoteId, thumbnailRemoteId }),
-  ]);
 }
 
 export function createBuyerEmail() {

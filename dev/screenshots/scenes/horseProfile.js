@@ -1,7 +1,7 @@
 import { seedRecords, seedStable } from '../../seed/emulatorAdmin';
 import { openHorse } from '../steps';
 
-const LONG_NAME = 'Kilkenny Castle’s Magnificent Midsummer Night van het Hof Z';
+export const LONG_NAME = 'Kilkenny Castle’s Magnificent Midsummer Night van het Hof II';
 
 async function seedLongNames() {
   const { stableId, manager } = await seedStable();

@@ -2,6 +2,8 @@ import { seedRecords, seedStable } from '../../seed/emulatorAdmin';
 import { pickPhoto } from '../mediaSteps';
 import { openHorse } from '../steps';
 
+const UPLOAD_URL_PATTERN = /byteCount=/;
+
 async function addNoteWithPhoto(app) {
   await app.press('Add a note');
   await app.fillField('Note', 'Small cut above the near hind. Cleaned and sprayed.');
@@ -12,7 +14,19 @@ async function addNoteWithPhoto(app) {
 
 async function seedStableWithBella() {
   const { stableId, manager } = await seedStable();
-  await seedRecords(stableId, 'horses', [{ name: 'Bella', sex: 'mare' }]);
+  await seedRecords(stableId, 'horses', [{ id: 'bella', name: 'Bella', sex: 'mare', photoIds: ['pending'] }]);
+  await seedRecords(stableId, 'media', [
+    {
+      id: 'pending',
+      kind: 'photo',
+      scope: 'horse:bella',
+      horseId: 'bella',
+      authorId: 'teammate',
+      width: 4,
+      height: 3,
+      createdAt: Date.now(),
+    },
+  ]);
   return manager;
 }
 
@@ -52,10 +66,24 @@ export const MEDIA_SCENES = [
     },
   },
   {
+    name: 'media/uploading',
+    getAccount: seedStableWithBella,
+    async play(app) {
+      await app.page.route(UPLOAD_URL_PATTERN, () => {});
+      await openHorse(app, 'Bella');
+      await app.press('Edit horse');
+      await app.press('Add a photo');
+      await pickPhoto(app);
+      await app.page.getByLabel('Photo 2').waitFor();
+      await app.press('Save');
+      await app.press('Edit horse');
+    },
+  },
+  {
     name: 'media/failed',
     getAccount: seedStableWithBella,
     async play(app) {
-      await app.page.route(/byteCount=/, (route) => route.abort());
+      await app.page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
       await openHorse(app, 'Bella', 'Notes');
       await addNoteWithPhoto(app);
       await app.press('Save');

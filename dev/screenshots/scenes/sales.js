@@ -1,7 +1,10 @@
 import { readRecord } from '../../../functions/src/common/records';
 import { createRandomId } from '../../seed/buildRecord';
-import { seedStable } from '../../seed/emulatorAdmin';
+import { seedRecords, seedStable } from '../../seed/emulatorAdmin';
+import { seedPhoto } from '../../seed/photos';
+import { seedPublicListing } from '../../seed/sales';
 import { openHorse } from '../steps';
+import { LONG_NAME } from './horseProfile';
 
 /** Returns a scene that opens Sales and then presses each of `buttonNames`. */
 function buildSalesScene({ buttonNames = [], isOffline, ...scene }) {
@@ -16,6 +19,16 @@ function buildSalesScene({ buttonNames = [], isOffline, ...scene }) {
   };
 }
 
+async function seedLongListings() {
+  const { stableId, manager } = await seedStable();
+  await seedRecords(stableId, 'horses', [{ id: 'horse', name: LONG_NAME, sex: 'mare' }]);
+  const mediaIds = [await seedPhoto({ stableId, scope: 'horse:horse', authorId: manager.id })];
+  const fields = { horseId: 'horse', price: 999_999_999, currency: 'CHF', mediaIds, createdAt: Date.now() };
+  await seedPublicListing(stableId, fields);
+  await seedPublicListing(stableId, { ...fields, status: 'withdrawn' });
+  return manager;
+}
+
 async function sendEnquiry(app, { salesPageUrl }, email) {
   await app.page.goto(salesPageUrl);
   await app.fillField('Your name', 'Lena Fischer');
@@ -28,6 +41,7 @@ const APP_SCENES = [
   { name: 'sales/list', isMainState: true },
   { name: 'sales/first-load', isFirstLoad: true },
   { name: 'sales/empty', getAccount: async () => (await seedStable()).manager },
+  { name: 'sales/long-name', getAccount: seedLongListings },
   { name: 'sales/choose-horse', buttonNames: ['New listing'] },
   { name: 'sales/published', buttonNames: [/listed 12 days/], isMainState: true },
   { name: 'sales/mark-sold', buttonNames: [/listed 12 days/, 'Mark sold'] },
@@ -35,6 +49,7 @@ const APP_SCENES = [
   { name: 'sales/sold', buttonNames: [/4 enquiries/] },
   { name: 'sales/edit', buttonNames: [/listed 12 days/, 'Edit listing'], isMainState: true },
   { name: 'sales/preview', buttonNames: [/listed 12 days/, 'Preview'] },
+  { name: 'sales/video', buttonNames: [/listed 12 days/, 'Preview', 'Video 4'] },
   { name: 'sales/enquiry', buttonNames: [/from Marit de Wit/], isMainState: true },
 ].map(buildSalesScene);
 
@@ -48,6 +63,16 @@ const PAGE_SCENES = [
   {
     name: 'sales-page/sent',
     play: (app, demo) => sendEnquiry(app, demo, `${createRandomId()}@buyer.example`),
+  },
+  {
+    name: 'sales-page/rate-limited',
+    async play(app, demo) {
+      const email = `${createRandomId()}@buyer.example`;
+      for (let index = 0; index < 6; index += 1) {
+        await sendEnquiry(app, demo, email);
+        await app.waitForText('Back to Casimir');
+      }
+    },
   },
   { name: 'sales-page/not-found', play: (app, demo) => app.page.goto(`${demo.salesPageUrl}-unknown`) },
   {

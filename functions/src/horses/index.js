@@ -1,3 +1,4 @@
+import { getHorseScope } from '../../../src/domain/media/scopes';
 import { isLiveRecord } from '../../../src/domain/records/records';
 import { defineRecordTrigger } from '../common/recordTrigger';
 import { releaseMedia } from '../media/releaseMedia';
@@ -9,7 +10,12 @@ export function createHorseFunctions({ objectStorage }) {
     if (record.deleted) {
       await deleteHorseRecords({ stableId, horseId: record.id, objectStorage });
     } else if (isLiveRecord(previousRecord)) {
-      await releaseMedia({ stableId, previousIds: previousRecord.photoIds, currentIds: record.photoIds });
+      await releaseMedia({
+        stableId,
+        scopes: [getHorseScope(record.id)],
+        previousIds: previousRecord.photoIds,
+        currentIds: record.photoIds,
+      });
       await updateOffspring({ stableId, record, previousRecord });
     }
   }

@@ -1,4 +1,4 @@
-import { parseScope } from '../../../src/domain/media/scopes';
+import { getHorseScope, parseScope } from '../../../src/domain/media/scopes';
 import { buildCollectionQuery } from '../../../src/domain/records/queries';
 import { isLiveRecord } from '../../../src/domain/records/records';
 import { readDocuments, runTransaction } from '../common/documents';
@@ -26,14 +26,14 @@ async function isReferenced(stableId, media) {
 
 /**
  * Deletes the media that is in `previousIds` but not in `currentIds`, unless another record still shows it.
- * The tombstone in turn removes the files.
+ * An id outside `scopes` is ignored, since a client wrote it. The tombstone in turn removes the files.
  */
-export async function releaseMedia({ stableId, previousIds = [], currentIds = [] }) {
+export async function releaseMedia({ stableId, scopes, previousIds = [], currentIds = [] }) {
   for (const id of previousIds.filter((mediaId) => mediaId && !currentIds.includes(mediaId))) {
     await runTransaction(async (transaction) => {
       const location = { stableId, collection: 'media', id };
       const media = await readRecord(location, transaction);
-      if (isLiveRecord(media) && !(await isReferenced(stableId, media))) {
+      if (isLiveRecord(media) && scopes.includes(media.scope) && !(await isReferenced(stableId, media))) {
         writeRecord(transaction, { ...location, previousRecord: media, changedFields: { deleted: true } });
       }
     });
@@ -42,5 +42,11 @@ export async function releaseMedia({ stableId, previousIds = [], currentIds = []
 
 /** Releases the photo that a write removed from a note or a message. */
 export function releaseAttachment({ stableId, record, previousRecord }) {
-  return releaseMedia({ stableId, previousIds: [previousRecord?.mediaId], currentIds: [record.mediaId] });
+  const scopes = [record.channel ?? getHorseScope(record.horseId)];
+  return releaseMedia({
+    stableId,
+    scopes,
+    previousIds: [previousRecord?.mediaId],
+    currentIds: [record.mediaId],
+  });
 }

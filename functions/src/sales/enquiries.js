@@ -16,7 +16,7 @@ const EMAIL_LIMIT = {
 const LISTING_LIMIT = {
   maxCount: 100,
   windowMs: DAY_MS,
-  message: 'This listing can take up to 100 enquiries a day, and has had them.',
+  message: 'This listing has reached its limit of 100 enquiries a day.',
 };
 
 /** Stores `fields`, which are `{ name, email, message }`, as an unread enquiry within the rate limits. */
@@ -49,11 +49,11 @@ export function storeEnquiry({ stableId, listingId, fields }) {
   });
 }
 
-function buildEnquiryMail({ enquiry, horseName, stableName }) {
+function buildEnquiryMail({ enquiry, horseName, stableName, publicBaseUrl }) {
   return {
     replyTo: { name: enquiry.name, address: enquiry.email },
     // A mail client shows a repeated delivery of one Message-ID once.
-    messageId: `<${enquiry.id}@enquiries.forelock.invalid>`,
+    messageId: `<${enquiry.id}@${new URL(publicBaseUrl).hostname}>`,
     subject: `Enquiry about ${horseName} from ${enquiry.name}`,
     ...renderMail({
       heading: `New enquiry about ${horseName}`,
@@ -64,7 +64,7 @@ function buildEnquiryMail({ enquiry, horseName, stableName }) {
   };
 }
 
-async function announceEnquiry({ stableId, enquiryId, mailTransport, pushTransport }) {
+async function announceEnquiry({ stableId, enquiryId, mailTransport, pushTransport, publicBaseUrl }) {
   const stable = await readDocument(`stables/${stableId}`);
   const enquiry = await readLiveRecord({ stableId, collection: 'enquiries', id: enquiryId });
   if (!stable || !enquiry) {
@@ -85,16 +85,16 @@ async function announceEnquiry({ stableId, enquiryId, mailTransport, pushTranspo
   if (manager) {
     await mailTransport.sendMail({
       to: manager.email,
-      ...buildEnquiryMail({ enquiry, horseName, stableName: stable.name }),
+      ...buildEnquiryMail({ enquiry, horseName, stableName: stable.name, publicBaseUrl }),
     });
   }
 }
 
 /** Runs after the enquiry is stored, so the buyer never waits for SMTP and a failed mail is retried. */
-export async function handleEnquiryWrite({ stableId, record, previousRecord }, transports) {
+export async function handleEnquiryWrite({ stableId, record, previousRecord }, dependencies) {
   if (record.deleted) {
     await removeNotifications({ stableId, type: 'enquiry', recordId: record.id });
   } else if (!previousRecord && !record.read) {
-    await announceEnquiry({ stableId, enquiryId: record.id, ...transports });
+    await announceEnquiry({ stableId, enquiryId: record.id, ...dependencies });
   }
 }

@@ -27,7 +27,7 @@ export function createSalesFunctions({ mailTransport, pushTransport, objectStora
       handleListingWrite(write, objectStorage),
     ),
     handleEnquiryWrite: defineRecordTrigger({ collection: 'enquiries' }, (write) =>
-      handleEnquiryWrite(write, { mailTransport, pushTransport }),
+      handleEnquiryWrite(write, { mailTransport, pushTransport, publicBaseUrl }),
     ),
   };
 }

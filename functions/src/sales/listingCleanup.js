@@ -1,5 +1,5 @@
 import { getScopePrefix } from '../../../src/domain/media/remoteIds';
-import { getListingScope } from '../../../src/domain/media/scopes';
+import { getHorseScope, getListingScope } from '../../../src/domain/media/scopes';
 import { buildCollectionQuery } from '../../../src/domain/records/queries';
 import { isLiveRecord } from '../../../src/domain/records/records';
 import { getReference } from '../common/documents';
@@ -30,7 +30,8 @@ export async function handleListingWrite({ stableId, record, previousRecord }, o
   } else if (previousRecord.mediaIds.some((mediaId) => !record.mediaIds.includes(mediaId))) {
     await withdrawIfWithoutPhoto({ stableId, listingId: record.id });
   }
-  await releaseMedia({ stableId, previousIds: previousRecord.mediaIds, currentIds: record.mediaIds });
+  const scopes = [getListingScope(record.id), getHorseScope(record.horseId)];
+  await releaseMedia({ stableId, scopes, previousIds: previousRecord.mediaIds, currentIds: record.mediaIds });
 }
 
 /** Withdraws each published listing of which `mediaId` was the last photo. */

@@ -31,7 +31,8 @@ function AncestorCell({ ancestor, isRepeated, isEditable, onPress, onLongPress }
   const { path, name, horseId } = ancestor;
   const tone = isSirePath(path) ? 'info' : 'breeding';
   const pathLabel = formatPathLabel(path);
-  const label = !name && isEditable ? `Add ${pathLabel.toLowerCase()}` : `${pathLabel}: ${name ?? 'unknown'}`;
+  const label =
+    !name && isEditable ? `Add ${pathLabel.toLowerCase()}` : `${pathLabel}: ${name ?? 'not listed'}`;
   const style = [
     styles.cell,
     name ? { backgroundColor: tones[tone].background } : styles.emptyCell,
@@ -58,7 +59,7 @@ function AncestorCell({ ancestor, isRepeated, isEditable, onPress, onLongPress }
         </Text>
       ) : (
         <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {isEditable ? '+ Add' : 'Unknown'}
+          {isEditable ? '+ Add' : 'Not listed'}
         </Text>
       )}
     </>

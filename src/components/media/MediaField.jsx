@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { ActivityIndicator, View } from 'react-native';
 import { formatMediaLabel } from '../../domain/media/schema';
 import { createStyles, useTheme } from '../../theme/theme';
 import { ActionSheet, Badge, Field, Icon, Row, Touchable } from '../ui';
 import { MediaTile } from './MediaTile';
-import { useMediaList } from './useMediaList';
+import { useMediaField } from './useMediaField';
 import { useMediaPicker } from './useMediaPicker';
-
-function moveId(ids, id, index) {
-  const otherIds = ids.filter((otherId) => otherId !== id);
-  return [...otherIds.slice(0, index), id, ...otherIds.slice(index)];
-}
 
 function AddTile({ label, isPreparing, onPress }) {
   const styles = useStyles();
@@ -37,41 +31,23 @@ function AddTile({ label, isPreparing, onPress }) {
 }
 
 /**
- * Edits the ordered media ids in the form field `name`. Picked files go to the form's `mediaDrafts`.
+ * A grid that adds, orders and removes the media in the form field `name`.
  * `limitMessage` shows once there are `maxCount`, and the other props go to `useMediaPicker`.
  */
 export function MediaField({ name, label, hint, maxCount, limitMessage, ...pickerOptions }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { getValues, setValue } = useFormContext();
-  const { field, fieldState } = useController({ name });
-  const drafts = useWatch({ name: 'mediaDrafts' });
-  const mediaList = useMediaList(field.value, drafts);
+  const { mediaList, drafts, mediaCount, error, addDrafts, removeMedia, moveMedia } = useMediaField(name);
   const [selectedId, setSelectedId] = useState(null);
 
   const mediaIds = mediaList.map(({ id }) => id);
-  const remainingCount = maxCount - mediaIds.length;
+  const remainingCount = maxCount - mediaCount;
   const cover = maxCount > 1 ? mediaList.find(({ kind }) => kind === 'photo') : undefined;
   const selectedIndex = mediaIds.indexOf(selectedId);
   const selectedMedia = mediaList[selectedIndex];
 
-  // The list can change while the picked files are prepared, so the values are read again.
-  function addDrafts(newDrafts) {
-    const keptIds = getValues(name).filter((id) => mediaIds.includes(id));
-    setValue('mediaDrafts', [...getValues('mediaDrafts'), ...newDrafts]);
-    field.onChange([...keptIds, ...newDrafts.map(({ id }) => id)]);
-  }
-
-  function removeSelected() {
-    setValue(
-      'mediaDrafts',
-      drafts.filter(({ id }) => id !== selectedId),
-    );
-    field.onChange(mediaIds.filter((id) => id !== selectedId));
-  }
-
   function buildMoveAction(title, icon, index) {
-    return { title, icon, onPress: () => field.onChange(moveId(mediaIds, selectedId, index)) };
+    return { title, icon, onPress: () => moveMedia(selectedId, index) };
   }
 
   const { openPicker, isPreparing, pickerSheet } = useMediaPicker({
@@ -91,11 +67,16 @@ export function MediaField({ name, label, hint, maxCount, limitMessage, ...picke
       buildMoveAction('Make cover', 'star-outline', 0),
     selectedIndex > 0 && buildMoveAction('Move earlier', 'arrow-left', selectedIndex - 1),
     selectedIndex < mediaIds.length - 1 && buildMoveAction('Move later', 'arrow-right', selectedIndex + 1),
-    { title: 'Remove', icon: 'trash-can-outline', isDestructive: true, onPress: removeSelected },
+    {
+      title: 'Remove',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => removeMedia(selectedId),
+    },
   ];
 
   return (
-    <Field label={label} error={fieldState.error?.message} hint={remainingCount > 0 ? hint : limitMessage}>
+    <Field label={label} error={error} hint={remainingCount > 0 ? hint : limitMessage}>
       <Row isWrapping style={styles.grid}>
         {mediaList.map((media, index) => (
           <View key={media.id} style={styles.cell}>

@@ -22,7 +22,8 @@ export function ImageLayer({ mediaId, source, contentFit = 'cover', onError }) {
 }
 
 function VariantLayer({ media, variant }) {
-  return <ImageLayer mediaId={media.id} source={useMediaSource(media, variant).source} />;
+  const { source, reportFailure } = useMediaSource(media, variant);
+  return <ImageLayer mediaId={media.id} source={source} onError={reportFailure} />;
 }
 
 /**

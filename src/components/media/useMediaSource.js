@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { getLocalFileName } from '../../domain/media/drafts';
 import { REMOTE_ID_FIELD_BY_VARIANT } from '../../domain/media/remoteIds';
@@ -12,16 +12,18 @@ async function resolveSource({ mediaFiles, mediaStore }, remoteId) {
   return { uri, cacheKey: remoteId };
 }
 
+/** A source that failed is resolved again when the connection changes. */
 function useRemoteSource(remoteId) {
   const services = useServices();
   const connectedUserId = useSelector(selectConnectedUserId);
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState(null);
-  // A list reuses a row for another record, whose image the previous result must not stand in for.
+  // A list reuses a row for another record, which must not show the previous image.
   const { source = null, hasFailed = false } = result && result.remoteId === remoteId ? result : {};
+  const hasSource = useEffectEvent(() => source !== null);
 
   useEffect(() => {
-    if (!remoteId || source) {
+    if (!remoteId || hasSource()) {
       return undefined;
     }
     let isCurrent = true;
@@ -32,19 +34,19 @@ function useRemoteSource(remoteId) {
     return () => {
       isCurrent = false;
     };
-  }, [services, remoteId, source, connectedUserId, attemptCount]);
+  }, [services, remoteId, connectedUserId, attemptCount]);
 
   function reloadSource() {
     setResult(null);
     setAttemptCount(attemptCount + 1);
   }
 
-  return { source, hasFailed, reloadSource };
+  return { source, hasFailed, reloadSource, reportFailure: () => setResult({ remoteId, hasFailed: true }) };
 }
 
 /**
- * Returns `{ source, hasFailed, reloadSource }` for `variant`, "display" or "thumbnail", of a media record
- * or draft. `source` is null while it resolves, and for a teammate's file that is not uploaded yet.
+ * Returns `{ source, hasFailed, reloadSource, reportFailure }` for `variant`, "display" or "thumbnail", of a
+ * media record or draft. `source` is null while it resolves, and for a teammate's file that is not uploaded.
  */
 export function useMediaSource(media, variant) {
   const { mediaFiles } = useServices();

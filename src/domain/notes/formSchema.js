@@ -3,7 +3,7 @@ import { makeRequiredTextInput } from '../forms/inputSchemas';
 import { mediaDraftsSchema } from '../media/schema';
 import { getDependentNoteFields } from './notes';
 
-export const MAX_NOTE_LENGTH = 4000;
+const MAX_NOTE_LENGTH = 4000;
 
 export const noteFormSchema = z
   .object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getContactUrls } from '../contacts/links';
 import { emailInputSchema, makeRequiredTextInput } from '../forms/inputSchemas';
 
 export const enquiryFormSchema = z.object({
@@ -24,8 +25,7 @@ export function sortEnquiries(enquiries) {
 
 /** Returns the mailto URL of a reply that quotes `enquiry`. */
 export function buildReplyUrl(enquiry, horseName) {
-  const address = enquiry.email.split('@').map(encodeURIComponent).join('@');
   const quotedLines = enquiry.message.split('\n').map((line) => `> ${line}`);
   const body = [`Hello ${enquiry.name},`, '', '', '', ...quotedLines].join('\r\n');
-  return `mailto:${address}?subject=${encodeURIComponent(`Your enquiry about ${horseName}`)}&body=${encodeURIComponent(body)}`;
+  return `${getContactUrls(enquiry).email}?subject=${encodeURIComponent(`Your enquiry about ${horseName}`)}&body=${encodeURIComponent(body)}`;
 }

@@ -72,7 +72,7 @@ export function formatListingSummary({ listing, mediaList, enquiryCount, today, 
     ]);
   }
   if (listing.status !== 'draft') {
-    return joinDetails([priceText, formatCount(enquiryCount, 'enquiry', 'enquiries')]);
+    return joinDetails([priceText, enquiryCount > 0 && formatCount(enquiryCount, 'enquiry', 'enquiries')]);
   }
   const missingNames = listMissingRequirements(listing, mediaList).map((requirement) => `a ${requirement}`);
   return missingNames.length > 0

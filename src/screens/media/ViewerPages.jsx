@@ -1,6 +1,5 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ImageLayer } from '../../components/media/MediaImage';
@@ -27,31 +26,17 @@ function LoadFailure({ message, onRetry }) {
 
 export function PhotoPage({ media, label, ...zoomProps }) {
   const thumbnail = useMediaSource(media, 'thumbnail');
-  const { source, hasFailed, reloadSource } = useMediaSource(media, 'display');
-  const [hasDownloadFailed, setHasDownloadFailed] = useState(false);
-
-  function retryLoad() {
-    setHasDownloadFailed(false);
-    reloadSource();
-  }
-
+  const { source, hasFailed, reloadSource, reportFailure } = useMediaSource(media, 'display');
   return (
     <>
       <ZoomableView {...zoomProps}>
         <View accessible role="img" aria-label={label} style={styles.fill}>
           <ImageLayer mediaId={media.id} source={thumbnail.source} contentFit="contain" />
-          <ImageLayer
-            mediaId={media.id}
-            source={source}
-            contentFit="contain"
-            onError={() => setHasDownloadFailed(true)}
-          />
+          <ImageLayer mediaId={media.id} source={source} contentFit="contain" onError={reportFailure} />
         </View>
       </ZoomableView>
       <UploadOverlay media={media} />
-      {(hasFailed || hasDownloadFailed) && (
-        <LoadFailure message="The full photo didn’t load." onRetry={retryLoad} />
-      )}
+      {hasFailed && <LoadFailure message="The full photo didn’t load." onRetry={reloadSource} />}
     </>
   );
 }
@@ -73,8 +58,11 @@ export function VideoPage({ media, label, isActive }) {
   const margins = { marginTop: insets.top + TOOLBAR_HEIGHT, marginBottom: insets.bottom + TOOLBAR_HEIGHT };
   return (
     <View style={[styles.fill, margins]}>
-      <ImageLayer mediaId={media.id} source={poster.source} contentFit="contain" />
-      {isActive && source && <VideoPlayer uri={source.uri} label={label} onRetry={reloadSource} />}
+      {isActive && source ? (
+        <VideoPlayer uri={source.uri} label={label} onRetry={reloadSource} />
+      ) : (
+        <ImageLayer mediaId={media.id} source={poster.source} contentFit="contain" />
+      )}
       {!source && <UploadOverlay media={media} />}
       {hasFailed && <LoadFailure message="This video didn’t load." onRetry={reloadSource} />}
     </View>

@@ -3,67 +3,30 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { HorseThumbnail } from '../../components/horses/HorseThumbnail';
 import { MissingRecordScreen } from '../../components/MissingRecordScreen';
+import { PersonHeader } from '../../components/PersonHeader';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
-  Avatar,
-  Button,
   Card,
   CardList,
-  Column,
   ConfirmDialog,
-  IconButton,
+  Icon,
   ListRow,
   NavigationBar,
-  Row,
   Screen,
-  ScreenFooter,
   ScreenScrollView,
   Text,
   ValueRow,
 } from '../../components/ui';
-import { buildReplyUrl } from '../../domain/sales/enquiries';
+import { isLiveRecord } from '../../domain/records/records';
 import { formatListingPrice } from '../../domain/sales/listings';
 import { formatInstant } from '../../domain/time/format';
 import { useToday } from '../../hooks/useClock';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { selectHorse, selectHorseName } from '../../store/horses/selectors';
-import { selectRecords } from '../../store/records/selectors';
-import { selectEnquiry, selectListing } from '../../store/sales/selectors';
+import { selectHorseName } from '../../store/horses/selectors';
+import { selectRecordOrTombstone } from '../../store/records/selectors';
+import { selectListing } from '../../store/sales/selectors';
 import { deleteEnquiry, setEnquiryRead } from '../../store/sales/thunks';
 import { selectTimeZone } from '../../store/session/selectors';
-
-function EnquiryFooter({ enquiry, horseId, horseName }) {
-  const navigation = useNavigation();
-  const openUrl = useOpenUrl();
-  const { name, email, message } = enquiry;
-  const isHorseLive = useSelector((state) => Boolean(selectHorse(state, horseId)));
-  const isContact = useSelector((state) =>
-    selectRecords(state, 'contacts').some((contact) => contact.email === email),
-  );
-
-  function saveAsClient() {
-    const notes = `Enquired about ${horseName}: ${message}`;
-    const initialFields = { name, email, type: 'client', notes, horseIds: isHorseLive ? [horseId] : [] };
-    navigation.navigate('ContactEdit', { initialFields });
-  }
-
-  return (
-    <ScreenFooter>
-      <Button
-        title="Reply by email"
-        icon="reply-outline"
-        onPress={() => openUrl(buildReplyUrl(enquiry, horseName))}
-      />
-      <Button
-        title={isContact ? 'In your contacts' : 'Save as client'}
-        icon={isContact ? 'check' : 'account-plus-outline'}
-        variant="secondary"
-        isDisabled={isContact}
-        onPress={saveAsClient}
-      />
-    </ScreenFooter>
-  );
-}
+import { EnquiryFooter } from './EnquiryFooter';
 
 function EnquiryDetail({ enquiry }) {
   const dispatch = useDispatch();
@@ -78,38 +41,21 @@ function EnquiryDetail({ enquiry }) {
     dispatch(setEnquiryRead(enquiry.id, true));
   }, [dispatch, enquiry.id]);
 
-  function leaveWith(action) {
+  function dispatchAndLeave(action) {
     navigation.goBack();
     dispatch(action);
   }
 
   return (
     <Screen footer={<EnquiryFooter enquiry={enquiry} horseId={listing?.horseId} horseName={horseName} />}>
-      <NavigationBar title="Enquiry">
-        <IconButton
-          icon="email-mark-as-unread"
-          label="Mark unread"
-          onPress={() => leaveWith(setEnquiryRead(enquiry.id, false))}
-        />
-        <IconButton
-          icon="trash-can-outline"
-          label="Delete enquiry"
-          onPress={() => setIsDeleteDialogOpen(true)}
-        />
-      </NavigationBar>
+      <NavigationBar title="Enquiry" />
       <SyncBanner />
       <ScreenScrollView>
-        <Row gap="md">
-          <Avatar name={enquiry.name} size={56} />
-          <Column isFlexible>
-            <Text variant="title" role="heading">
-              {enquiry.name}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {formatInstant(enquiry.createdAt, { timeZone, today })} · from the sales page
-            </Text>
-          </Column>
-        </Row>
+        <PersonHeader name={enquiry.name}>
+          <Text variant="caption" color="textMuted">
+            {formatInstant(enquiry.createdAt, { timeZone, today })} · from the sales page
+          </Text>
+        </PersonHeader>
         <Card>
           <Text selectable>{enquiry.message}</Text>
         </Card>
@@ -125,6 +71,21 @@ function EnquiryDetail({ enquiry }) {
             />
           )}
         </CardList>
+        <CardList>
+          <ListRow
+            title="Mark unread"
+            leading={<Icon name="email-outline" size={22} color="primary" />}
+            hasChevron={false}
+            onPress={() => dispatchAndLeave(setEnquiryRead(enquiry.id, false))}
+          />
+          <ListRow
+            title="Delete enquiry"
+            titleColor="danger"
+            leading={<Icon name="trash-can-outline" size={22} color="danger" />}
+            hasChevron={false}
+            onPress={() => setIsDeleteDialogOpen(true)}
+          />
+        </CardList>
       </ScreenScrollView>
       <ConfirmDialog
         isVisible={isDeleteDialogOpen}
@@ -132,19 +93,19 @@ function EnquiryDetail({ enquiry }) {
         message={`The message and email address from ${enquiry.name} will be deleted.`}
         confirmTitle="Delete"
         isDestructive
-        onConfirm={() => leaveWith(deleteEnquiry(enquiry))}
+        onConfirm={() => dispatchAndLeave(deleteEnquiry(enquiry))}
         onClose={() => setIsDeleteDialogOpen(false)}
       />
     </Screen>
   );
 }
 
-/** Route parameters: `{ enquiryId }`. */
+/** Route parameters: `{ enquiryId }`. A push can open it before the enquiry has synced. */
 export function EnquiryDetailScreen({ route }) {
-  const enquiry = useSelector((state) => selectEnquiry(state, route.params.enquiryId));
-  return enquiry ? (
+  const enquiry = useSelector((state) => selectRecordOrTombstone(state, 'enquiries', route.params.enquiryId));
+  return isLiveRecord(enquiry) ? (
     <EnquiryDetail enquiry={enquiry} />
   ) : (
-    <MissingRecordScreen collection="enquiries" recordName="enquiry" />
+    <MissingRecordScreen recordName="enquiry" isLoading={!enquiry} />
   );
 }

@@ -2,26 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ReceivedTime } from '../../components/notifications/InboxRow';
 import { Column, Text, Touchable } from '../../components/ui';
 import { joinDetails } from '../../domain/text/format';
-import { toCalendarDate, toClockTime } from '../../domain/time/calendar';
-import { formatRelativeDate } from '../../domain/time/format';
-import { useToday } from '../../hooks/useClock';
 import { selectHorseName } from '../../store/horses/selectors';
 import { selectListing } from '../../store/sales/selectors';
-import { selectTimeZone } from '../../store/session/selectors';
 import { createStyles } from '../../theme/theme';
 
 /** A row of a `CardList`. `showsHorse` is for a list that mixes listings. */
 export const EnquiryRow = memo(function EnquiryRow({ enquiry, showsHorse }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
   const horseName = useSelector(
     (state) => showsHorse && selectHorseName(state, selectListing(state, enquiry.listingId)?.horseId),
   );
-  const date = toCalendarDate(enquiry.createdAt, timeZone);
 
   return (
     <Touchable
@@ -39,9 +33,7 @@ export const EnquiryRow = memo(function EnquiryRow({ enquiry, showsHorse }) {
           {enquiry.message.replace(/\s+/g, ' ')}
         </Text>
       </Column>
-      <Text variant="caption" color="textMuted">
-        {date === today ? toClockTime(enquiry.createdAt, timeZone) : formatRelativeDate(date, today)}
-      </Text>
+      <ReceivedTime receivedAt={enquiry.createdAt} />
     </Touchable>
   );
 });

@@ -2,10 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getHorseScope } from '../../domain/media/scopes';
 import { selectHorse } from '../horses/selectors';
 import { selectMutations } from '../mutations/selectors';
-import { selectPartitionRecords, selectRecord } from '../records/selectors';
+import { selectPartitionRecords, selectRecord, selectRecords } from '../records/selectors';
 
-/** Passing `scope` avoids a scan of all scopes. */
-export const selectMedia = (state, mediaId, scope) => selectRecord(state, 'media', mediaId, scope);
+const selectMediaById = createSelector(
+  [(state) => selectRecords(state, 'media')],
+  (mediaList) => new Map(mediaList.map((media) => [media.id, media])),
+);
+
+/** Passing `scope` avoids indexing all of the stable's media. */
+export function selectMedia(state, mediaId, scope) {
+  return scope ? selectRecord(state, 'media', mediaId, scope) : selectMediaById(state).get(mediaId);
+}
 
 /** Returns the photos of `horseId` in their order, the cover first. */
 export const selectHorsePhotos = createSelector(

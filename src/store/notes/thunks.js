@@ -3,7 +3,8 @@ import { buildCreate, buildDelete, buildUpdate } from '../../domain/records/chan
 import { selectHorseName } from '../horses/selectors';
 import { saveEditWithMedia } from '../media/thunks';
 import { saveEdit } from '../mutations/thunks';
-import { selectStableId, selectUserId } from '../session/selectors';
+import { selectUserId } from '../session/selectors';
+import { callForOpenStable } from '../stables/thunks';
 
 function formatLabel(state, verb, horseId) {
   return `${verb} a note on ${selectHorseName(state, horseId)}`;
@@ -30,15 +31,10 @@ export function saveNote({ horseId, baseRecord, fields: { mediaDrafts, ...fields
 
 /** The author's change is queued. Anyone else's goes through a function, and so needs a connection. */
 export function setNotePinned(note, { pinned, isAlert = false }) {
-  return async (dispatch, getState, { callFunction }) => {
+  return async (dispatch, getState) => {
     const state = getState();
     if (note.authorId !== selectUserId(state)) {
-      await callFunction('setNotePinned', {
-        stableId: selectStableId(state),
-        noteId: note.id,
-        pinned,
-        isAlert,
-      });
+      await dispatch(callForOpenStable('setNotePinned', { noteId: note.id, pinned, isAlert }));
       return;
     }
     const label = formatLabel(state, pinned ? 'Pin' : 'Unpin', note.horseId);
@@ -48,10 +44,10 @@ export function setNotePinned(note, { pinned, isAlert = false }) {
 
 /** The author's deletion is queued. The manager's goes through a function, and so needs a connection. */
 export function deleteNote(note) {
-  return async (dispatch, getState, { callFunction }) => {
+  return async (dispatch, getState) => {
     const state = getState();
     if (note.authorId !== selectUserId(state)) {
-      await callFunction('removeNote', { stableId: selectStableId(state), noteId: note.id });
+      await dispatch(callForOpenStable('removeNote', { noteId: note.id }));
       return;
     }
     dispatch(

@@ -3,7 +3,7 @@ import { buildCreate, buildDelete, buildUpdate, markOptional } from '../../domai
 import { selectHorseName } from '../horses/selectors';
 import { saveEditWithMedia } from '../media/thunks';
 import { saveEdit } from '../mutations/thunks';
-import { selectStableId } from '../session/selectors';
+import { callForOpenStable } from '../stables/thunks';
 import { selectEnquiry } from './selectors';
 
 function formatLabel(state, verb, horseId) {
@@ -35,16 +35,11 @@ export function deleteListing(listing) {
   };
 }
 
-function callStableFunction(name, parameters) {
-  return (_dispatch, getState, { callFunction }) =>
-    callFunction(name, { stableId: selectStableId(getState()), ...parameters });
-}
-
 /** Resolves to `{ url }`. */
 export const publishListing = (listingId, isBreedingOnlyConfirmed) =>
-  callStableFunction('publishListing', { listingId, isBreedingOnlyConfirmed });
-export const withdrawListing = (listingId) => callStableFunction('withdrawListing', { listingId });
-export const markListingSold = (listingId) => callStableFunction('markListingSold', { listingId });
+  callForOpenStable('publishListing', { listingId, isBreedingOnlyConfirmed });
+export const withdrawListing = (listingId) => callForOpenStable('withdrawListing', { listingId });
+export const markListingSold = (listingId) => callForOpenStable('markListingSold', { listingId });
 
 export function setEnquiryRead(enquiryId, read) {
   return (dispatch, getState) => {

@@ -1,3 +1,4 @@
+import { toDialString } from '../../../../src/domain/contacts/links';
 import { formatMediaLabel } from '../../../../src/domain/media/schema';
 import {
   ANCESTOR_PATHS,
@@ -33,11 +34,6 @@ function buildAncestorView({ path, name }) {
   };
 }
 
-/** "+44 (0)1632" is dialled without its bracketed trunk prefix. */
-function toDialledNumber(phone) {
-  return phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
-}
-
 /** Returns the values of the listing template. `form` is `{ values, errors }`, each by field name. */
 export function buildListingView({ publicFields, origin, pagePath, photoNumber, form }) {
   const { horseName, isSold, facts, pedigree, shortPedigree, priceText, contactPhone } = publicFields;
@@ -64,6 +60,6 @@ export function buildListingView({ publicFields, origin, pagePath, photoNumber, 
         : [],
     videos: mediaList.filter(({ isVideo }) => isVideo),
     ancestors: pedigree ? ANCESTOR_PATHS.map((path) => buildAncestorView(pedigree[path])) : [],
-    dialledNumber: contactPhone && toDialledNumber(contactPhone),
+    dialledNumber: contactPhone && toDialString(contactPhone),
   };
 }

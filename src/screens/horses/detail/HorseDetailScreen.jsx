@@ -9,6 +9,7 @@ import { Column, NavigationBar, Row, Screen, TabStrip, Text } from '../../../com
 import { formatShortPedigree } from '../../../domain/horses/summary';
 import { joinDetails } from '../../../domain/text/format';
 import { selectHorse } from '../../../store/horses/selectors';
+import { selectIsLoaded } from '../../../store/records/selectors';
 import { selectMembership } from '../../../store/session/selectors';
 import { createStyles } from '../../../theme/theme';
 import { HorseActions } from './HorseActions';
@@ -89,10 +90,11 @@ function HorseProfile({ horse, initialTab }) {
 export function HorseDetailScreen({ route }) {
   const { horseId, initialTab } = route.params;
   const horse = useSelector((state) => selectHorse(state, horseId));
+  const isLoaded = useSelector((state) => selectIsLoaded(state, 'horses'));
   return horse ? (
     <HorseProfile key={`${horseId}/${initialTab}`} horse={horse} initialTab={initialTab} />
   ) : (
-    <MissingRecordScreen collection="horses" recordName="horse" />
+    <MissingRecordScreen recordName="horse" isLoading={!isLoaded} />
   );
 }
 

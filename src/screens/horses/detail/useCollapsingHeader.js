@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,7 +13,6 @@ const MAX_PHOTO_WINDOW_FRACTION = 0.52;
  * Each new `tabValue` scrolls to the start of its content, with the header open only if `shouldExpand`.
  */
 export function useCollapsingHeader({ tabValue, shouldExpand }) {
-  const navigation = useNavigation();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -45,8 +43,9 @@ export function useCollapsingHeader({ tabValue, shouldExpand }) {
     }
   }, [tabValue, isMeasured, titleOffset]);
 
-  function handleScroll({ nativeEvent: { contentOffset } }) {
-    if (!navigation.isFocused()) {
+  // A screen that is covered by another can report a height of 0, here and for the title.
+  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    if (layoutMeasurement.height === 0) {
       return;
     }
     setIsPhotoHidden(contentOffset.y >= titleOffset);
@@ -64,7 +63,6 @@ export function useCollapsingHeader({ tabValue, shouldExpand }) {
     isPhotoHidden,
     isCollapsed,
     handleScroll,
-    // A screen that is covered by another can report a height of 0.
     handleTitleLayout: ({ nativeEvent }) => setTitleHeight(nativeEvent.layout.height || titleHeight),
   };
 }

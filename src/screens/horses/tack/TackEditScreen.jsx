@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, ChipField, ConfirmDialog, FormCard, FormScreen, TextField } from '../../../components/ui';
+import { DeleteButton } from '../../../components/records/DeleteButton';
+import { ChipField, FormCard, FormScreen, TextField } from '../../../components/ui';
 import { toOptions } from '../../../domain/forms/inputSchemas';
 import { tackFormSchema, toTackFormValues } from '../../../domain/tack/formSchema';
 import { TACK_TYPE_LABELS } from '../../../domain/tack/schema';
-import { useDiscardForm } from '../../../hooks/useDiscardForm';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { selectRecord } from '../../../store/records/selectors';
 import { addTackItems, deleteTackItem, updateTackItem } from '../../../store/tack/thunks';
@@ -19,32 +18,6 @@ const SIZE_EXAMPLE_BY_TYPE = {
   boots: 'M',
   rug: '6′6″',
 };
-
-function DeleteButton({ tackItem, onDeleted }) {
-  const dispatch = useDispatch();
-  const discardForm = useDiscardForm();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-
-  function handleDelete() {
-    dispatch(deleteTackItem(tackItem));
-    discardForm(onDeleted);
-  }
-
-  return (
-    <>
-      <Button title="Delete item" variant="danger" onPress={() => setIsDialogOpen(true)} />
-      <ConfirmDialog
-        isVisible={isDialogOpen}
-        title="Delete this item?"
-        message={`“${tackItem.description}” will be removed from this horse’s tack.`}
-        confirmTitle="Delete"
-        isDestructive
-        onConfirm={handleDelete}
-        onClose={() => setIsDialogOpen(false)}
-      />
-    </>
-  );
-}
 
 /** Route parameters: `{ horseId, tackItemId? }`. */
 export function TackEditScreen({ navigation, route }) {
@@ -75,7 +48,14 @@ export function TackEditScreen({ navigation, route }) {
           autoCorrect={false}
         />
       </FormCard>
-      {baseRecord && <DeleteButton tackItem={baseRecord} onDeleted={() => navigation.goBack()} />}
+      {baseRecord && (
+        <DeleteButton
+          title="Delete item"
+          question="Delete this item?"
+          message={`“${baseRecord.description}” will be removed from this horse’s tack.`}
+          onDelete={() => dispatch(deleteTackItem(baseRecord))}
+        />
+      )}
     </FormScreen>
   );
 }

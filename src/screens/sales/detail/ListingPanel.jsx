@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { UploadCard } from '../../../components/media/UploadCard';
 import { Button, Card, CardList, Column, ListRow, Notice, Row, Section, Text } from '../../../components/ui';
 import { PUBLIC_STATUSES } from '../../../domain/sales/listings';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import { selectHorse } from '../../../store/horses/selectors';
+import { selectUploads } from '../../../store/media/selectors';
 import { EnquiryRow } from '../EnquiryRow';
 import { ListingCover } from '../ListingCard';
 import { useListingSummary } from '../useListingSummary';
@@ -40,6 +42,9 @@ export function ListingPanel({ listing, onDelete }) {
   const horse = useSelector((state) => selectHorse(state, listing.horseId));
   const { caption, cover, enquiries, horseName, mediaList } = useListingSummary(listing);
   const isPublic = PUBLIC_STATUSES.includes(listing.status);
+  const uploads = useSelector(selectUploads).filter(({ id }) => listing.mediaIds.includes(id));
+  const openEditor = () =>
+    navigation.navigate('ListingEdit', { horseId: listing.horseId, listingId: listing.id });
 
   return (
     <>
@@ -55,9 +60,7 @@ export function ListingPanel({ listing, onDelete }) {
                 icon="pencil-outline"
                 variant="secondary"
                 isCompact
-                onPress={() =>
-                  navigation.navigate('ListingEdit', { horseId: horse.id, listingId: listing.id })
-                }
+                onPress={openEditor}
                 style={styles.button}
               />
               <Button
@@ -72,9 +75,14 @@ export function ListingPanel({ listing, onDelete }) {
           )}
         </Column>
       </CardList>
+      {uploads.map((upload) => (
+        <UploadCard key={upload.id} upload={upload} />
+      ))}
       {!horse && <Notice message={`${horseName} has been deleted, so this listing has no page.`} />}
       {horse && isPublic && <AddressCard url={listing.publicUrl} horseName={horseName} />}
-      {horse && !isPublic && <PublishCard listing={listing} horse={horse} mediaList={mediaList} />}
+      {horse && !isPublic && (
+        <PublishCard listing={listing} horse={horse} mediaList={mediaList} onEdit={openEditor} />
+      )}
       {listing.status !== 'draft' && <EnquiryList enquiries={enquiries} />}
       <StatusActions listing={listing} horseName={horseName} onDelete={onDelete} />
     </>

@@ -1,15 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Badge,
-  Button,
-  CheckCircle,
-  Column,
-  ConfirmDialog,
-  FormCard,
-  Row,
-  Text,
-} from '../../../components/ui';
+import { Badge, Button, CheckCircle, ConfirmDialog, FormCard, ListRow, Text } from '../../../components/ui';
 import { listMissingRequirements, REQUIREMENT_LABELS } from '../../../domain/sales/listings';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useToast } from '../../../hooks/useToast';
@@ -18,15 +10,17 @@ import { publishListing } from '../../../store/sales/thunks';
 import { selectIsOnline } from '../../../store/session/selectors';
 import { shareListing } from '../shareListing';
 
-function RequirementRow({ label, missingText }) {
+function RequirementRow({ label, missingText, onPress }) {
   return (
-    <Row gap="md" accessible aria-label={`${label}: ${missingText ?? 'Done'}`}>
-      <CheckCircle isChecked={!missingText} />
-      <Column isFlexible>
-        <Text>{label}</Text>
-      </Column>
-      {missingText && <Badge label={missingText} tone="accent" />}
-    </Row>
+    <ListRow
+      title={label}
+      titleVariant="body"
+      label={`${label}: ${missingText ?? 'Done'}`}
+      leading={<CheckCircle isChecked={!missingText} />}
+      trailing={missingText && <Badge label={missingText} tone="accent" />}
+      onPress={onPress}
+      style={styles.requirement}
+    />
   );
 }
 
@@ -41,7 +35,7 @@ function getBlockingReason({ isComplete, isOnline, hasUnsentChanges }) {
   return hasUnsentChanges ? 'Sending your latest changes first…' : null;
 }
 
-export function PublishCard({ listing, horse, mediaList }) {
+export function PublishCard({ listing, horse, mediaList, onEdit }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const isOnline = useSelector(selectIsOnline);
@@ -75,6 +69,7 @@ export function PublishCard({ listing, horse, mediaList }) {
         <RequirementRow
           key={requirement}
           label={label}
+          onPress={onEdit}
           missingText={missingRequirements.includes(requirement) ? missingTexts[requirement] : null}
         />
       ))}
@@ -99,3 +94,7 @@ export function PublishCard({ listing, horse, mediaList }) {
     </FormCard>
   );
 }
+
+const styles = StyleSheet.create({
+  requirement: { minHeight: 44, marginVertical: -6, paddingHorizontal: 0, paddingVertical: 0 },
+});

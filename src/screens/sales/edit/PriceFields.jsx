@@ -25,7 +25,7 @@ export function PriceFields() {
           <SelectField name="currency" label="Currency" options={currencyOptions} />
         </View>
       </Row>
-      <SwitchField name="priceOnRequest" label="Price on request" description="Only you see the price" />
+      <SwitchField name="priceOnRequest" label="Price on request" description="Hides the price from buyers" />
     </FormCard>
   );
 }

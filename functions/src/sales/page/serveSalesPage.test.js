@@ -1,0 +1,24 @@
+import { error as logError } from 'firebase-functions/logger';
+import { sendMessage } from './sendPage';
+import { serveSalesPage } from './serveSalesPage';
+
+// These two modules import templates and fonts, which only the bundler loads.
+jest.mock('./sendPage', () => ({ sendMessage: jest.fn() }));
+jest.mock('./fonts', () => ({ FONTS: [] }));
+jest.mock('./readSale', () => ({ readSale: async () => ({ stableId: 'hilltop' }) }));
+jest.mock('../listingRecords', () => ({ readPublicMedia: async () => [{ kind: 'photo' }] }));
+jest.mock('firebase-functions/logger');
+
+test('with the S3 server down, a photo gets status 503 and the cause is logged', async () => {
+  const storageError = new Error('ECONNREFUSED');
+
+  await serveSalesPage({
+    request: { method: 'GET', path: '/bella-1a2b/media/cover', get: () => undefined },
+    response: { set: () => {} },
+    objectStorage: { readObject: () => Promise.reject(storageError) },
+    publicBaseUrl: 'https://sales.example',
+  });
+
+  expect(sendMessage).toHaveBeenCalledWith(expect.anything(), expect.objectContaining({ status: 503 }));
+  expect(logError).toHaveBeenCalledWith('GET of path "/bella-1a2b/media/cover" failed', storageError);
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { Button, ScreenFooter } from '../../components/ui';
+import { buildReplyUrl } from '../../domain/sales/enquiries';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { selectHorse } from '../../store/horses/selectors';
+import { selectRecords } from '../../store/records/selectors';
+
+export function EnquiryFooter({ enquiry, horseId, horseName }) {
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+  const { name, email, message } = enquiry;
+  const isHorseLive = useSelector((state) => Boolean(selectHorse(state, horseId)));
+  const isContact = useSelector((state) =>
+    selectRecords(state, 'contacts').some((contact) => contact.email === email),
+  );
+
+  function saveAsClient() {
+    const notes = `Enquired about ${horseName}: ${message}`;
+    const initialFields = { name, email, type: 'client', notes, horseIds: isHorseLive ? [horseId] : [] };
+    navigation.navigate('ContactEdit', { initialFields });
+  }
+
+  return (
+    <ScreenFooter>
+      <Button
+        title="Reply by email"
+        icon="reply-outline"
+        onPress={() => openUrl(buildReplyUrl(enquiry, horseName))}
+      />
+      <Button
+        title={isContact ? 'In your contacts' : 'Save as client'}
+        icon={isContact ? 'check' : 'account-plus-outline'}
+        variant="secondary"
+        isDisabled={isContact}
+        onPress={saveAsClient}
+      />
+    </ScreenFooter>
+  );
+}
