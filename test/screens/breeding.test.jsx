@@ -120,6 +120,27 @@ describe('Cycle Detail', () => {
     expect(await screen.findByText('Closed')).toBeOnTheScreen();
   });
 
+  test('a corrected stallion shows as the sire', async () => {
+    await openCycle(buildInseminatedMare('2026-12-20'));
+    await pressControl('Cycle options');
+    await pressControl('Edit cycle');
+
+    await fillField('Stallion', 'Darco');
+    await pressControl('Save');
+
+    expect(await screen.findByText('By Darco · AI')).toBeOnTheScreen();
+  });
+
+  test('undoing a confirmation reopens the cycle', async () => {
+    await openCycle(buildInseminatedMare('2026-12-20'));
+
+    for (const name of ['Confirm in foal', 'Save', 'Cycle options', 'Undo latest event', 'Undo event']) {
+      await pressControl(name);
+    }
+
+    expect(await screen.findByText('Open')).toBeOnTheScreen();
+  });
+
   test('one tap puts the scans on the Task Board', async () => {
     const stable = await openCycle(buildInseminatedMare('2027-01-05'));
 

@@ -179,6 +179,16 @@ describe('the plan', () => {
     expect(await screen.findByText('Add medication to one horse at a time.')).toBeOnTheScreen();
   });
 
+  test('removing the only item empties its cell', async () => {
+    await openPlan([oats]);
+
+    for (const name of [/^Bella, Morning/, /^1.5 kg Oats/, 'Remove from the plan', 'Remove']) {
+      await pressControl(name);
+    }
+
+    expect(await screen.findByRole('button', { name: 'Bella, Morning: add feed' })).toBeOnTheScreen();
+  });
+
   test('a plan is copied to other horses', async () => {
     await openPlan([oats, bute]);
 

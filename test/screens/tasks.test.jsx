@@ -46,6 +46,16 @@ describe('the board', () => {
     expect(await screen.findByText('Early feed')).toBeOnTheScreen();
   });
 
+  test('loads the tasks of a chosen day that has left the cache', async () => {
+    await openBoard([
+      buildTask({ status: 'done', completedBy: 'tom', completedAt: Date.parse('2025-06-30T09:00+12:00') }),
+    ]);
+
+    await pickDate('Choose a day', '2025-06-30');
+
+    expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
+  });
+
   test('Undo brings a ticked task back', async () => {
     await openBoard(buildTasks('Sweep', 'Hay'));
 

@@ -45,6 +45,22 @@ export const NUTRITION_SCENES = [
       await app.press('Given: Oats for Bella', 'checkbox');
     },
   },
+  {
+    name: 'nutrition/round-resumed',
+    async play(app) {
+      await app.openTab('Feed');
+      await app.setOffline(true);
+      for (const name of [
+        'Night',
+        'Mark all given for Bella',
+        'Mark all given for Casimir',
+        'Evening',
+        'Night',
+      ]) {
+        await app.press(name);
+      }
+    },
+  },
   buildScene('nutrition/plan', [PLAN], { isMainState: true }),
   buildScene('nutrition/plan-empty', [PLAN], NEW_STABLE),
   {

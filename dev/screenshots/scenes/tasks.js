@@ -62,6 +62,13 @@ export const TASK_SCENES = [
       await app.page.mouse.up();
     },
   },
+  {
+    name: 'tasks/horse-visits',
+    async play(app) {
+      await openHorse(app, 'Bella');
+      await app.scrollToText('Next vet and farrier');
+    },
+  },
   { name: 'tasks/horse-tab', play: (app) => openHorse(app, 'Casimir', 'Tasks') },
   {
     name: 'tasks/log-training',

@@ -6,8 +6,8 @@ import { SPACING } from '../../theme/tokens';
 import { QueuedBadge } from '../sync/QueuedBadge';
 import { Badge, Column, Row, Text, Touchable } from '../ui';
 import { CategoryBadge } from './CategoryBadge';
-import { HorseAlertLine } from '../horses/HorseAlertLine';
 import { SkipButton } from './SkipButton';
+import { TaskAdvice } from './TaskAdvice';
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskTitle } from './TaskTitle';
 import { useTaskSummary } from './useTaskSummary';
@@ -32,8 +32,8 @@ export const TaskRow = memo(function TaskRow({ task }) {
     <Row gap="xs" style={styles.row}>
       <TaskCheckbox task={task} canMove={canMove} />
       <Touchable onPress={() => navigation.navigate('TaskEdit', { taskId: task.id })} style={styles.content}>
-        <Row gap="sm">
-          <Column isFlexible>
+        <Row gap="xs" isWrapping>
+          <Column style={styles.text}>
             <TaskTitle task={task} />
             {Boolean(details) && (
               <Text variant="caption" color="textMuted" numberOfLines={2}>
@@ -46,7 +46,7 @@ export const TaskRow = memo(function TaskRow({ task }) {
             <QueuedBadge recordId={task.id} />
           </Column>
         </Row>
-        {task.status !== 'done' && <HorseAlertLine horseIds={task.horseIds} />}
+        <TaskAdvice task={task} />
       </Touchable>
       {canSkip && (
         <Column style={styles.skip}>
@@ -61,5 +61,6 @@ export const TaskRow = memo(function TaskRow({ task }) {
 const styles = StyleSheet.create({
   row: { paddingLeft: 6, paddingRight: 14 },
   skip: { paddingTop: SPACING.md },
+  text: { flexGrow: 1, flexShrink: 1 },
   content: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: SPACING.sm },
 });

@@ -10,14 +10,18 @@ export function sortTasks(tasks) {
   );
 }
 
-/** Returns the first index from `instant` that none of `tasks` has, so equal due times keep creation order. */
-export function findFreeSortIndex(tasks, instant) {
-  const usedIndexes = new Set(tasks.map(({ sortIndex }) => sortIndex));
-  let sortIndex = instant;
-  while (usedIndexes.has(sortIndex)) {
-    sortIndex += SORT_INDEX_STEP;
+/**
+ * Returns an index in the first step from `instant` that none of `tasks` is in, so equal due times keep their
+ * order of creation. The offset from `now` makes a tie unlikely with a task that this phone has not seen.
+ */
+export function findFreeSortIndex(tasks, instant, now) {
+  const toStep = (sortIndex) => Math.floor(sortIndex / SORT_INDEX_STEP);
+  const usedSteps = new Set(tasks.map(({ sortIndex }) => toStep(sortIndex)));
+  let step = toStep(instant);
+  while (usedSteps.has(step)) {
+    step += 1;
   }
-  return sortIndex;
+  return step * SORT_INDEX_STEP + (now % SORT_INDEX_STEP);
 }
 
 /** Returns evenly spaced indexes for `tasks` between `lower` and `upper`, either of which can be undefined. */

@@ -76,5 +76,5 @@ test('getAnchor is empty for a task dropped where it already is', () => {
 });
 
 test('findFreeSortIndex puts a task after those with the same due time', () => {
-  expect(findFreeSortIndex(buildColumn({ a: 1000, b: 1128 }), 1000)).toBe(1256);
+  expect(findFreeSortIndex(buildColumn({ a: 1290, b: 1500 }), 1280, 7)).toBe(1543);
 });

@@ -22,7 +22,7 @@ function ParentTile({ label, name, horseId, tone }) {
 /** Sire and dam side by side. A parent with an id opens that horse. */
 export function ParentageTiles({ sireId, sireName, damId, damName, isDonor }) {
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" isWrapping>
       <ParentTile label="Sire" name={sireName} horseId={sireId} tone="info" />
       <ParentTile label={isDonor ? 'Dam (donor)' : 'Dam'} name={damName} horseId={damId} tone="breeding" />
     </Row>
@@ -30,5 +30,12 @@ export function ParentageTiles({ sireId, sireName, damId, damName, isDonor }) {
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  tile: { flex: 1, gap: 2, padding: spacing.md, borderRadius: radii.control },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '48%',
+    gap: 2,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
 }));

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, Card, Column, IconTile, ProgressBar, Row, Text } from '../../components/ui';
 import { FEED_SLOT_LABELS, FEED_SLOTS } from '../../domain/nutrition/schema';
 import { getCurrentSlot, listEarlierSlots } from '../../domain/nutrition/slots';
 import { useClock, useToday } from '../../hooks/useClock';
 import { selectFeedings, selectIsFeedLoaded } from '../../store/nutrition/selectors';
+import { SPACING } from '../../theme/tokens';
 import { MissedNotice } from './round/RoundNotices';
 import { useFeedProgress } from './useFeedProgress';
 
@@ -37,9 +39,9 @@ export function FeedProgressCard() {
   return (
     <Card>
       <Column gap="md">
-        <Row gap="md">
+        <Row gap="sm" justify="flex-end" isWrapping>
           <IconTile icon="barley" tone="accent" />
-          <Column isFlexible>
+          <Column style={styles.text}>
             <Text variant="heading">{title}</Text>
             <Text variant="caption" color="textMuted">
               {progressText}
@@ -50,6 +52,7 @@ export function FeedProgressCard() {
             label={`${action} the ${title.toLowerCase()}`}
             variant={isComplete ? 'tonal' : 'primary'}
             isCompact
+            style={styles.button}
             onPress={() => openRound(slot)}
           />
         </Row>
@@ -63,3 +66,8 @@ export function FeedProgressCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1 },
+  button: { paddingHorizontal: SPACING.md },
+});

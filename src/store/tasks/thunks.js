@@ -18,7 +18,7 @@ function buildTaskUpdate(state, task, fields) {
 }
 
 function selectFreeSortIndex(state, dueAt) {
-  return findFreeSortIndex(selectTasksByStatus(state, 'todo'), dueAt ?? Date.now());
+  return findFreeSortIndex(selectTasksByStatus(state, 'todo'), dueAt ?? Date.now(), Date.now());
 }
 
 export function buildTaskCreate(state, taskId, fields) {

@@ -27,7 +27,7 @@ function EventCard({ title, date, description, recordId, onPress }) {
   const today = useToday();
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap="sm">
+      <Row isWrapping style={styles.heading}>
         <Text variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
@@ -99,4 +99,8 @@ export function CycleTimeline({ details, flushedEmbryos, onAddEvent }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 11 }, title: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: 11 },
+  heading: { columnGap: 8 },
+  title: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { ScreenList } from '../../../components/ui';
 import { FEED_SLOTS } from '../../../domain/nutrition/schema';
@@ -7,13 +7,14 @@ import { createStyles } from '../../../theme/theme';
 import { HORSE_COLUMN_WIDTH, PlanHeaderRow, PlanRow } from './PlanRow';
 
 const MIN_SLOT_COLUMN_WIDTH = 118;
-const MIN_GRID_WIDTH = HORSE_COLUMN_WIDTH + FEED_SLOTS.length * MIN_SLOT_COLUMN_WIDTH;
 const LIST_PADDING = { paddingHorizontal: 0 };
 
 /** One vertical list inside one horizontal scroll view, so that the header row and the rows never drift apart. */
 export function PlanGrid({ rows, date, onCellPress }) {
   const styles = useStyles();
   const [frameWidth, setFrameWidth] = useState(0);
+  const { fontScale } = useWindowDimensions();
+  const minWidth = HORSE_COLUMN_WIDTH + FEED_SLOTS.length * MIN_SLOT_COLUMN_WIDTH * Math.min(2, fontScale);
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollX.set(contentOffset.x);
@@ -29,7 +30,7 @@ export function PlanGrid({ rows, date, onCellPress }) {
         onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
         onScroll={handleScroll}
       >
-        <View style={{ width: Math.max(MIN_GRID_WIDTH, frameWidth) }}>
+        <View style={{ width: Math.max(minWidth, frameWidth) }}>
           <PlanHeaderRow scrollX={scrollX} />
           <ScreenList
             data={rows}

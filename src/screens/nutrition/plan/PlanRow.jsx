@@ -86,7 +86,7 @@ export const PlanRow = memo(function PlanRow({ row: { horse, itemsBySlot }, date
           style={[styles.content, styles.horse]}
         >
           <HorseThumbnail horseId={horse.id} size={40} />
-          <Text variant="horseNameSmall" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+          <Text variant="horseNameSmall" numberOfLines={3} maxFontSizeMultiplier={1.1}>
             {horse.name}
           </Text>
           {horse.status === 'sold' && <Badge label="Sold" />}

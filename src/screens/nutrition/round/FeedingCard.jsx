@@ -18,7 +18,14 @@ function MarkAllButton({ horse, onPress }) {
   return width / fontScale < MIN_WIDTH_FOR_TITLE ? (
     <IconButton icon="check-all" label={label} onPress={onPress} />
   ) : (
-    <Button title="Mark all given" label={label} variant="secondary" isCompact onPress={onPress} />
+    <Button
+      title="Mark all given"
+      label={label}
+      variant="secondary"
+      isCompact
+      style={styles.markAll}
+      onPress={onPress}
+    />
   );
 }
 
@@ -86,5 +93,6 @@ export const FeedingCard = memo(function FeedingCard({ feeding, isCollapsible, o
 
 const styles = StyleSheet.create({
   horse: { minHeight: 68, paddingRight: 16 },
+  markAll: { maxWidth: '46%' },
   alert: { marginTop: -6, paddingHorizontal: 14, paddingBottom: 10 },
 });

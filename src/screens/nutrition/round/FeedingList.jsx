@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { ScreenList } from '../../../components/ui';
 import { selectIncompleteFeedings } from '../../../store/nutrition/selectors';
@@ -16,7 +16,15 @@ export const FeedingList = memo(function FeedingList({ feedings, date, slot, isP
   const [expandedIds, setExpandedIds] = useState(
     () => new Set(selectIncompleteFeedings(store.getState(), date, slot).map(({ id }) => id)),
   );
-  const [initialIndex] = useState(() => feedings.findIndex(({ id }) => expandedIds.has(id)));
+  const listRef = useRef(null);
+
+  // `initialScrollIndex` is not clamped, and would leave the first rows of a short list unrendered.
+  function scrollToFirstUnfedHorse() {
+    const index = feedings.findIndex(({ id }) => expandedIds.has(id));
+    if (index > 0) {
+      listRef.current?.scrollToIndex({ index, animated: false });
+    }
+  }
 
   const expandHorse = useCallback(
     (horseId) => setExpandedIds((ids) => (ids.has(horseId) ? ids : new Set([...ids, horseId]))),
@@ -35,8 +43,9 @@ export const FeedingList = memo(function FeedingList({ feedings, date, slot, isP
 
   return (
     <ScreenList
+      ref={listRef}
       data={feedings}
-      initialScrollIndex={initialIndex > 0 && initialIndex < feedings.length ? initialIndex : undefined}
+      onLoad={scrollToFirstUnfedHorse}
       renderItem={({ item: feeding }) => (
         <FeedingCard
           feeding={feeding}

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { QueuedBadge } from '../../../components/sync/QueuedBadge';
 import { CategoryBadge } from '../../../components/tasks/CategoryBadge';
 import { CATEGORY_STYLES } from '../../../components/tasks/categoryStyles';
-import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
 import { SkipButton } from '../../../components/tasks/SkipButton';
+import { TaskAdvice } from '../../../components/tasks/TaskAdvice';
 import { TaskCheckbox } from '../../../components/tasks/TaskCheckbox';
 import { TaskTitle } from '../../../components/tasks/TaskTitle';
 import { useTaskSummary } from '../../../components/tasks/useTaskSummary';
@@ -25,16 +25,17 @@ function ScheduleLine({ task, summary: { horsesText, dueText, isOverdue } }) {
   return (
     <Row isWrapping style={styles.schedule}>
       {Boolean(horsesText) && (
-        <Text variant="horseNameSmall" numberOfLines={1} style={styles.horses}>
+        <Text variant="horseNameSmall" numberOfLines={1} style={styles.shrinkable}>
           {horsesText}
         </Text>
       )}
       {Boolean(dueText) && isOpenTask(task) && (
-        <Row gap="xs">
+        <Row gap="xs" style={styles.shrinkable}>
           <Text
             variant={isOverdue ? 'captionStrong' : 'caption'}
             color={isOverdue ? 'danger' : 'textMuted'}
             aria-label={`${isOverdue ? 'Overdue since' : 'Due'} ${dueText}`}
+            style={styles.shrinkable}
           >
             {dueText}
           </Text>
@@ -89,8 +90,8 @@ export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
         delayLongPress={LONG_PRESS_DURATION_MS}
         style={styles.content}
       >
-        <Row gap="sm">
-          <Column isFlexible>
+        <Row gap="xs" isWrapping>
+          <Column style={styles.text}>
             <TaskTitle task={task} />
             <ScheduleLine task={task} summary={summary} />
             {Boolean(footnote) && (
@@ -104,7 +105,7 @@ export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
             <QueuedBadge recordId={task.id} />
           </Column>
         </Row>
-        {isOpenTask(task) && <HorseAlertLine horseIds={task.horseIds} />}
+        <TaskAdvice task={task} />
       </Touchable>
       {canSkip && <SkipButton task={task} />}
       <MenuButton
@@ -120,9 +121,10 @@ export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, overflow: 'hidden' },
   stripe: { width: 5, alignSelf: 'stretch', marginRight: 3 },
+  text: { flexGrow: 1, flexShrink: 1 },
   content: { flex: 1, minHeight: 64, justifyContent: 'center', paddingLeft: 2, paddingVertical: spacing.md },
   schedule: { columnGap: spacing.sm },
-  horses: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
   menu: {
     width: 58,
     alignSelf: 'stretch',
