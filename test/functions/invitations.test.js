@@ -1,4 +1,5 @@
 import { seedInvitation } from '../../dev/seed/team';
+import { hashKey } from '../../functions/src/common/hashKey';
 import { inviteMember } from '../../functions/src/team/inviteMember';
 import { DAY_MS } from '../../src/domain/time/calendar';
 import {
@@ -9,6 +10,7 @@ import {
   seedMember,
   seedRecords,
   seedStable,
+  writeDocument,
 } from '../support/emulatorData';
 import { callAs, createRandomEmail } from '../support/emulatorTeam';
 import { buildHorse } from '../support/factories';
@@ -77,9 +79,9 @@ describe('inviteMember', () => {
   });
 
   test('refuses the 101st invitation of a day', async () => {
-    for (let count = 0; count < 100; count += 1) {
-      await inviteWithTransport(async () => {});
-    }
+    const useTimes = Array(99).fill(Date.now());
+    await writeDocument(`rateLimits/${hashKey(`invitations/${manager.id}`)}`, { useTimes });
+    await sendInvitation();
 
     await expect(sendInvitation()).rejects.toThrow('You can send up to 100 invitations a day.');
   });

@@ -23,7 +23,7 @@ export function PushPrompt() {
           </Text>
         </Column>
       </Row>
-      <Row gap="xl" justify="flex-end">
+      <Row gap="xl" justify="flex-end" isWrapping>
         <Button title="Not now" variant="plain" isCompact onPress={() => dispatch(dismissPushPrompt())} />
         <Button title="Turn on" variant="tonal" isCompact onPress={() => dispatch(requestPushPermission())} />
       </Row>

@@ -5,8 +5,8 @@ export const ASSIGNABLE_ROLES = ['member', 'limited'];
 
 export const ROLE_DESCRIPTIONS = {
   owner: 'Manages the team, sales and contacts, and sees everything.',
-  member: 'For riders and stable hands. Works with every horse, task and feed.',
-  limited: 'For vets and farriers. Sees only shared horses and their own tasks.',
+  member: 'Riders and hands: all horses, tasks and feeds.',
+  limited: 'Vets and farriers: shared horses and own tasks only.',
 };
 
 export function isManager(membership) {

@@ -20,12 +20,12 @@ function InvitationCheckCard() {
       <Row gap="md">
         <Column isFlexible>
           <Text variant="bodyStrong">Waiting for an invitation?</Text>
-          <Text variant="caption" color="textMuted">
-            Ask your manager to invite <Text variant="captionStrong">{email}</Text>
-          </Text>
         </Column>
         <Button title="Refresh" variant="tonal" isCompact isLoading={isChecking} onPress={checkInvitations} />
       </Row>
+      <Text variant="caption" color="textMuted">
+        Ask your manager to invite <Text variant="captionStrong">{email}</Text>
+      </Text>
     </Card>
   );
 }

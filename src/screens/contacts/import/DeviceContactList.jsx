@@ -51,7 +51,12 @@ export function DeviceContactList({ entries, selectedIds, onToggle }) {
   return (
     <>
       <ScreenBlock>
-        <SearchField label="Search this phone’s contacts" value={query} onChange={setQuery} />
+        <SearchField
+          label="Search this phone’s contacts"
+          placeholder="Search"
+          value={query}
+          onChange={setQuery}
+        />
       </ScreenBlock>
       {matches.length > 0 ? (
         <GroupedList sections={[{ items: matches, renderItem }]} />
