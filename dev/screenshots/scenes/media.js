@@ -62,7 +62,7 @@ export const MEDIA_SCENES = [
       await app.setOffline(true);
       await addNoteWithPhoto(app);
       await app.press('Save');
-      await app.waitForText('Waiting');
+      await app.scrollToText(/^Waiting$/);
     },
   },
   {

@@ -43,13 +43,13 @@ const APP_SCENES = [
   { name: 'sales/empty', getAccount: async () => (await seedStable()).manager },
   { name: 'sales/long-name', getAccount: seedLongListings },
   { name: 'sales/choose-horse', buttonNames: ['New listing'] },
-  { name: 'sales/published', buttonNames: [/listed 12 days/], isMainState: true },
-  { name: 'sales/mark-sold', buttonNames: [/listed 12 days/, 'Mark sold'] },
+  { name: 'sales/published', buttonNames: ['Published listing of Casimir'], isMainState: true },
+  { name: 'sales/mark-sold', buttonNames: ['Published listing of Casimir', 'Mark sold'] },
   { name: 'sales/draft-offline', buttonNames: [/Needs a price/], isOffline: true },
   { name: 'sales/sold', buttonNames: [/4 enquiries/] },
-  { name: 'sales/edit', buttonNames: [/listed 12 days/, 'Edit listing'], isMainState: true },
-  { name: 'sales/preview', buttonNames: [/listed 12 days/, 'Preview'] },
-  { name: 'sales/video', buttonNames: [/listed 12 days/, 'Preview', 'Video 4'] },
+  { name: 'sales/edit', buttonNames: ['Published listing of Casimir', 'Edit listing'], isMainState: true },
+  { name: 'sales/preview', buttonNames: ['Published listing of Casimir', 'Preview'] },
+  { name: 'sales/video', buttonNames: ['Published listing of Casimir', 'Preview', 'Video 4'] },
   { name: 'sales/enquiry', buttonNames: [/from Marit de Wit/], isMainState: true },
 ].map(buildSalesScene);
 

@@ -11,17 +11,21 @@ import { Card, Icon, Row, Text, Touchable } from '../ui';
 const GAP = 5;
 const FONT_SIZE_BY_GENERATION = { 1: 17, 2: 15, 3: 13 };
 const MIN_FONT_SIZE = 11;
+const MAX_FONT_SCALE = 1.3;
 // The gutters, padding and gaps across the window, and a letter's width as a fraction of the font size.
 const TOTAL_SPACING = 112;
 const LETTER_WIDTH_RATIO = 0.6;
 
-/** Shrinks `name` so that its longest word fits a column without breaking. */
-function getNameStyle({ name, generation, windowWidth }) {
+/** Returns the text props that keep the longest word of `name` on one line, also at a large text size. */
+function getNameProps({ name, generation, windowWidth }) {
   const columnWidth = (windowWidth - TOTAL_SPACING) / PATHS_BY_GENERATION.length;
   const maxWordLength = Math.max(...name.split(/[\s-]/).map((word) => word.length));
-  const fittingSize = Math.floor(columnWidth / (maxWordLength * LETTER_WIDTH_RATIO));
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(FONT_SIZE_BY_GENERATION[generation], fittingSize));
-  return { fontSize, lineHeight: fontSize + 4 };
+  const fittingSize = Math.max(MIN_FONT_SIZE, Math.floor(columnWidth / (maxWordLength * LETTER_WIDTH_RATIO)));
+  const fontSize = Math.min(FONT_SIZE_BY_GENERATION[generation], fittingSize);
+  return {
+    style: { fontSize, lineHeight: fontSize + 4 },
+    maxFontSizeMultiplier: Math.min(MAX_FONT_SCALE, fittingSize / fontSize),
+  };
 }
 
 function AncestorCell({ ancestor, isRepeated, isEditable, onPress, onLongPress }) {
@@ -50,15 +54,11 @@ function AncestorCell({ ancestor, isRepeated, isEditable, onPress, onLongPress }
         {horseId && <Icon name="link-variant" size={14} color={tone} />}
       </Row>
       {name ? (
-        <Text
-          variant="horseNameSmall"
-          maxFontSizeMultiplier={1.3}
-          style={getNameStyle({ name, generation: path.length, windowWidth })}
-        >
+        <Text variant="horseNameSmall" {...getNameProps({ name, generation: path.length, windowWidth })}>
           {name}
         </Text>
       ) : (
-        <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.3}>
+        <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {isEditable ? '+ Add' : 'Not listed'}
         </Text>
       )}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { ActionRow } from '../../components/ActionRow';
 import { MediaImage } from '../../components/media/MediaImage';
 import { QueuedBadge } from '../../components/sync/QueuedBadge';
-import { Button, CardList, Column, ListRow, Logo, Row, Text, Touchable } from '../../components/ui';
+import { Button, CardList, Column, ListRow, Logo, Row, Touchable } from '../../components/ui';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createStyles } from '../../theme/theme';
 import { EnquiryRow } from './EnquiryRow';
@@ -33,30 +34,22 @@ export function ListingCover({ listing, cover, isFullSize }) {
 }
 
 function PublishedHeader({ listing, summary: { horseName, caption, cover }, onPress }) {
-  const styles = useStyles();
   const [openShareSheet] = useAsyncAction(() => shareListing({ horseName, url: listing.publicUrl }));
   return (
     <View>
-      <Touchable onPress={onPress}>
+      <Touchable label={`Published listing of ${horseName}`} onPress={onPress}>
         <ListingCover listing={listing} cover={cover} />
-        <View style={styles.publishedTitle}>
-          <Text variant="horseName" numberOfLines={2}>
-            {horseName}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        </View>
       </Touchable>
-      <Button
-        title="Share"
-        label={`Share ${horseName}`}
-        icon="export-variant"
-        variant="tonal"
-        isCompact
-        onPress={openShareSheet}
-        style={styles.shareButton}
-      />
+      <ActionRow title={horseName} titleVariant="horseName" subtitle={caption} onPress={onPress}>
+        <Button
+          title="Share"
+          label={`Share ${horseName}`}
+          icon="export-variant"
+          variant="tonal"
+          isCompact
+          onPress={openShareSheet}
+        />
+      </ActionRow>
     </View>
   );
 }
@@ -105,7 +98,7 @@ export const ListingCard = memo(function ListingCard({ listing }) {
   );
 });
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   cover: {
     width: '100%',
     aspectRatio: 1.65,
@@ -114,8 +107,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.primaryMuted,
   },
   coverBadges: { position: 'absolute', top: 10, left: 10 },
-  publishedTitle: { minHeight: 68, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: 124 },
-  shareButton: { position: 'absolute', right: 14, bottom: spacing.md },
   compactRow: { paddingHorizontal: 10, paddingVertical: 10 },
   thumbnail: { width: 64, height: 64, borderRadius: radii.control, backgroundColor: colors.primaryMuted },
 }));

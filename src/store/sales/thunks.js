@@ -1,8 +1,11 @@
 import { getListingScope } from '../../domain/media/scopes';
 import { buildCreate, buildDelete, buildUpdate, markOptional } from '../../domain/records/changes';
+import { buildCollectionQuery } from '../../domain/records/queries';
 import { selectHorseName } from '../horses/selectors';
 import { saveEditWithMedia } from '../media/thunks';
 import { saveEdit } from '../mutations/thunks';
+import { fetchRecords } from '../records/thunks';
+import { selectStableId } from '../session/selectors';
 import { callForOpenStable } from '../stables/thunks';
 import { selectEnquiry } from './selectors';
 
@@ -35,11 +38,27 @@ export function deleteListing(listing) {
   };
 }
 
+/** Reads the listing again afterwards, because a listener that is reconnecting can lag by half a minute. */
+function changeStatus(functionName, parameters) {
+  return async (dispatch, getState) => {
+    const result = await dispatch(callForOpenStable(functionName, parameters));
+    const filter = ['id', '==', parameters.listingId];
+    const query = buildCollectionQuery({
+      stableId: selectStableId(getState()),
+      collection: 'saleListings',
+      filter,
+    });
+    // The status has changed even if this read fails.
+    await dispatch(fetchRecords('saleListings', query)).catch(() => {});
+    return result;
+  };
+}
+
 /** Resolves to `{ url }`. */
 export const publishListing = (listingId, isBreedingOnlyConfirmed) =>
-  callForOpenStable('publishListing', { listingId, isBreedingOnlyConfirmed });
-export const withdrawListing = (listingId) => callForOpenStable('withdrawListing', { listingId });
-export const markListingSold = (listingId) => callForOpenStable('markListingSold', { listingId });
+  changeStatus('publishListing', { listingId, isBreedingOnlyConfirmed });
+export const withdrawListing = (listingId) => changeStatus('withdrawListing', { listingId });
+export const markListingSold = (listingId) => changeStatus('markListingSold', { listingId });
 
 export function setEnquiryRead(enquiryId, read) {
   return (dispatch, getState) => {

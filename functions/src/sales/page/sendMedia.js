@@ -9,7 +9,7 @@ const MAX_RANGE_BYTES = 4 * 1024 * 1024;
 const FORWARDED_HEADERS = ['Content-Length', 'Content-Range'];
 
 /** Returns `rangeHeader` shortened to MAX_RANGE_BYTES, or undefined unless it is one range with a start. */
-export function limitRange(rangeHeader) {
+function limitRange(rangeHeader) {
   const match = /^bytes=(\d{1,12})-(\d{0,12})$/.exec(rangeHeader ?? '');
   if (!match) {
     return undefined;

@@ -44,41 +44,38 @@ function HorseProfile({ horse, initialTab }) {
     tabValue,
     shouldExpand: tab === tabs[0],
   });
-  // One copy scrolls with the header, and another takes over under the bar.
-  const tabStrip = <TabStrip options={tabs} value={tab.value} onChange={setTabValue} />;
 
   return (
     <Screen hasTopInset={false}>
       <Column isFlexible>
-        <View style={styles.overlay}>
-          <View style={[{ paddingTop: insets.top }, isPhotoHidden && styles.solidBar]}>
-            <NavigationBar title={isCollapsed && horse.name} titleVariant="horseName">
-              <HorseActions horse={horse} isCompact={isCollapsed} />
-            </NavigationBar>
-          </View>
-          <View aria-hidden={!isCollapsed} style={!isCollapsed && styles.hidden}>
-            {tabStrip}
-          </View>
+        <View style={[styles.bar, { paddingTop: insets.top }, isPhotoHidden && styles.solidBar]}>
+          <NavigationBar title={isCollapsed && horse.name} titleVariant="horseName">
+            <HorseActions horse={horse} isCompact={isCollapsed} />
+          </NavigationBar>
         </View>
         <ScrollView
           ref={scrollRef}
+          stickyHeaderIndices={[1]}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           onScroll={header.handleScroll}
         >
-          <PhotoHeader
-            horseId={horse.id}
-            width={header.photoWidth}
-            height={header.photoHeight}
-            barHeight={header.barHeight}
-          />
-          <HorseTitle horse={horse} onLayout={header.handleTitleLayout} />
-          <View style={{ minHeight: header.contentMinHeight, paddingBottom: insets.bottom }}>
-            <View aria-hidden={isCollapsed}>{tabStrip}</View>
-            <View style={styles.content}>
-              <SyncBanner isInline />
-              <tab.component horseId={horse.id} onSelectTab={setTabValue} />
-            </View>
+          {/* The margin and the padding cancel out, so that the tabs stick below the bar. */}
+          <View style={{ marginBottom: -header.barHeight }}>
+            <PhotoHeader
+              horseId={horse.id}
+              width={header.photoWidth}
+              height={header.photoHeight}
+              barHeight={header.barHeight}
+            />
+            <HorseTitle horse={horse} onLayout={header.handleTitleLayout} />
+          </View>
+          <View style={[styles.tabs, { paddingTop: header.barHeight }]}>
+            <TabStrip options={tabs} value={tab.value} onChange={setTabValue} />
+          </View>
+          <View style={[styles.content, { minHeight: header.contentMinHeight, marginBottom: insets.bottom }]}>
+            <SyncBanner isInline />
+            <tab.component horseId={horse.id} onSelectTab={setTabValue} />
           </View>
         </ScrollView>
       </Column>
@@ -99,9 +96,9 @@ export function HorseDetailScreen({ route }) {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   solidBar: { backgroundColor: colors.background },
-  hidden: { height: 0, overflow: 'hidden' },
+  tabs: { pointerEvents: 'box-none' },
   titleBlock: {
     marginTop: -radii.card,
     paddingHorizontal: spacing.lg,

@@ -16,10 +16,10 @@ import { PinnedNotes } from '../notes/PinnedNotes';
 function Metric({ label, value }) {
   return (
     <Column isFlexible align="center" accessible>
-      <Text variant="bodyStrong" align="center">
+      <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.3}>
         {value ?? '–'}
       </Text>
-      <Text variant="caption" color="textMuted" align="center">
+      <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Column>

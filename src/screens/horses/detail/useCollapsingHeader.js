@@ -59,7 +59,7 @@ export function useCollapsingHeader({ tabValue, shouldExpand }) {
     photoWidth,
     photoHeight,
     // Even a short tab can scroll the header away.
-    contentMinHeight: window.height - barHeight,
+    contentMinHeight: window.height - barHeight - SIZES.touchTarget,
     isPhotoHidden,
     isCollapsed,
     handleScroll,
