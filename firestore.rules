@@ -190,9 +190,8 @@ service cloud.firestore {
       }
 
       function canAddToChannel(channel, horseId) {
-        return horseId == null
-          ? channel == 'stable' && isStaff()
-          : channel == 'horse:' + horseId && canAddToHorse(horseId);
+        return (horseId == null && channel == 'stable' && isStaff())
+          || (horseId is string && channel == 'horse:' + horseId && canAddToHorse(horseId));
       }
 
       // An update or a delete cannot change `authorId`, so this also holds for the stored record.
@@ -292,9 +291,8 @@ service cloud.firestore {
 
       match /media/{mediaId} {
         function canAddToScope(media) {
-          return media.scope.matches('listing:[A-Za-z0-9_-]{1,128}')
-            ? media.horseId == null && isManager()
-            : canAddToChannel(media.scope, media.horseId);
+          return canAddToChannel(media.scope, media.horseId)
+            || (media.scope.matches('listing:[A-Za-z0-9_-]{1,128}') && media.horseId == null && isManager());
         }
 
         function isValidMedia(media) {
@@ -303,9 +301,8 @@ service cloud.firestore {
               'durationSec', 'uploadState', 'createdAt'
             ])
             && canAddToScope(media)
-            && (media.kind == 'video'
-              ? media.durationSec >= 0 && media.durationSec <= 300
-              : media.kind == 'photo' && media.durationSec == null)
+            && ((media.kind == 'photo' && media.durationSec == null)
+              || (media.kind == 'video' && media.durationSec >= 0 && media.durationSec <= 300))
             && isOptionalText(media.remoteId, 600)
             && isOptionalText(media.thumbnailRemoteId, 600)
             && isIntBetween(media.width, 1, 20000)

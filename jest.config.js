@@ -26,7 +26,7 @@ function buildNodeProject(displayName, testPatterns) {
     transform: {
       '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
     },
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup/cleanup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup/hooks.js'],
   };
 }
 
@@ -40,7 +40,7 @@ function buildAppProject(displayName, { watchPlugins, ...preset }, testPatterns)
     setupFilesAfterEnv: [
       '<rootDir>/src/polyfills.js',
       '<rootDir>/test/support/setup/nativeModules.js',
-      '<rootDir>/test/support/setup/cleanup.js',
+      '<rootDir>/test/support/setup/hooks.js',
     ],
   };
 }

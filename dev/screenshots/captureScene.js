@@ -1,4 +1,5 @@
 import { getStorageState, openApp, removeCache, VIEWPORTS } from './appSession';
+import { doubleTextSize } from './largeText';
 
 const SETTLE_DELAY_MS = 450;
 
@@ -10,6 +11,7 @@ const MAIN_STATE_VARIANTS = [
   ...VARIANTS,
   { suffix: 'small', colorScheme: 'light', viewport: VIEWPORTS.small },
   { suffix: 'tablet', colorScheme: 'light', viewport: VIEWPORTS.tablet },
+  { suffix: 'large-text', colorScheme: 'light', viewport: VIEWPORTS.phone, hasLargeText: true },
 ];
 
 async function openScene({ browser, demo, scene }) {
@@ -32,17 +34,23 @@ async function printPageErrors(page, sceneName) {
   }
 }
 
-/** Plays `scene` and returns the paths of its screenshots. */
+/** Runs `scene` and returns the paths of its screenshots. */
 export async function captureScene({ browser, demo, scene }) {
   const app = await openScene({ browser, demo, scene });
   const imagePaths = [];
   try {
-    await scene.play(app, demo);
+    await scene.runSteps(app, demo);
     await app.waitForRequests();
-    for (const { suffix, colorScheme, viewport } of scene.isMainState ? MAIN_STATE_VARIANTS : VARIANTS) {
+    for (const { suffix, colorScheme, viewport, hasLargeText } of scene.isMainState
+      ? MAIN_STATE_VARIANTS
+      : VARIANTS) {
       await app.page.emulateMedia({ colorScheme });
       await app.setViewport(viewport);
       await app.page.waitForTimeout(SETTLE_DELAY_MS);
+      if (hasLargeText) {
+        await app.page.evaluate(doubleTextSize);
+        await app.page.waitForTimeout(SETTLE_DELAY_MS);
+      }
       imagePaths.push(`screenshots/${scene.name}.${suffix}.png`);
       await app.page.screenshot({ path: imagePaths.at(-1) });
     }

@@ -3,11 +3,11 @@
  * button or `[name, role]`. `options` are the other properties of a scene.
  */
 export function buildControlScene(openScreen, name, controls = [], options = {}) {
-  async function play(app) {
+  async function runSteps(app) {
     await openScreen(app);
     for (const control of controls) {
       await app.press(...[control].flat());
     }
   }
-  return { name, play, ...options };
+  return { name, runSteps, ...options };
 }

@@ -40,7 +40,7 @@ export function startProcess(command, parameters, { env, ...spawnOptions } = {})
   });
 }
 
-export function hasExited(childProcess) {
+function hasExited(childProcess) {
   return childProcess.exitCode !== null || childProcess.signalCode !== null;
 }
 

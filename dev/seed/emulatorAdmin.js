@@ -18,13 +18,15 @@ process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${backendConfig.ports.firestore
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${backendConfig.ports.auth}`;
 initializeApp({ projectId: backendConfig.projectId });
 
-/** The emulator fails a write with CANCELLED when a listener that it notifies has just disconnected. */
-function retryIfCancelled(write) {
-  return write().catch((error) => (error.code === GrpcStatus.CANCELLED ? write() : Promise.reject(error)));
+/** The emulator fails a write when a listener that it notifies has just disconnected. */
+function retryInterruptedWrite(write) {
+  return write().catch((error) =>
+    [GrpcStatus.CANCELLED, GrpcStatus.UNKNOWN].includes(error.code) ? write() : Promise.reject(error),
+  );
 }
 
 export function writeDocument(path, fields) {
-  return retryIfCancelled(() => getFirestore().doc(path).set(encodeInstants(fields)));
+  return retryInterruptedWrite(() => getFirestore().doc(path).set(encodeInstants(fields)));
 }
 
 /** Writes `fieldsList` as records of `collection`, completed by `buildRecord`, and returns them. */
@@ -35,7 +37,7 @@ export async function seedRecords(stableId, collection, fieldsList) {
     for (const { id, ...fields } of chunk) {
       batch.set(getFirestore().doc(getRecordPath(stableId, collection, id)), encodeInstants(fields));
     }
-    await retryIfCancelled(() => batch.commit());
+    await retryInterruptedWrite(() => batch.commit());
   }
   return records;
 }

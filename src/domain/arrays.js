@@ -2,10 +2,10 @@ import { compareKeys } from './text/search';
 
 /** Returns a copy of `items` in ascending order of `getKey(item)`, which runs once per item. */
 export function sortByKey(items, getKey) {
-  return items
-    .map((item) => ({ item, key: getKey(item) }))
-    .sort((first, second) => compareKeys(first.key, second.key))
-    .map(({ item }) => item);
+  const keys = items.map((item) => getKey(item));
+  return [...keys.keys()]
+    .sort((first, second) => compareKeys(keys[first], keys[second]))
+    .map((index) => items[index]);
 }
 
 /** Returns a Map from each `getKey(item)` to its items, in the order of `items`. */

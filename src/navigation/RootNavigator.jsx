@@ -23,6 +23,16 @@ function useNavigationTheme() {
   );
 }
 
+/** iOS cannot present a dialog from the root while a modal screen is open, so each screen has its own. */
+function renderScreenLayout({ children }) {
+  return (
+    <>
+      {children}
+      <AccessNoticeDialog />
+    </>
+  );
+}
+
 export function RootNavigator() {
   usePushHandlers();
   useInvitationRefresh();
@@ -37,6 +47,7 @@ export function RootNavigator() {
     <NavigationContainer key={`${sessionStatus}/${membership?.stableId}`} theme={useNavigationTheme()}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
         layout={(layoutProps) => <PendingRoutes {...layoutProps} />}
       >
         {routes.map(({ name, component, isModal }) => (
@@ -48,7 +59,6 @@ export function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
-      <AccessNoticeDialog />
     </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { buildReadMarkerDeltaQuery } from '../domain/chat/queries';
 import { buildLatestNotificationsQuery } from '../domain/notifications/queries';
+import { evictOrphanedMessages } from '../store/chat/messageCache';
 import { receiveReadMarkers, sendReadMarker } from '../store/chat/readMarkers';
 import { selectNextOutboxId, selectReadMarkerCursor, selectUnsentReadMarker } from '../store/chat/selectors';
 import { deliverMessage } from '../store/chat/thunks';
@@ -9,11 +10,13 @@ import {
   registerPushToken,
   sendNotificationReads,
 } from '../store/notifications/thunks';
+import { selectCursor } from '../store/records/selectors';
 import { selectMemberships } from '../store/session/selectors';
 import { startWithRetry } from './retry';
 import { startThreadListener } from './threadListener';
 import { combineStops, watchState } from './watchState';
 
+const selectHorsesCursor = (state) => selectCursor(state, 'horses');
 const selectIsPushGranted = (state) => selectPushPermission(state) === 'granted';
 const selectReadIdsToSend = (state) => selectUnsentReadIds(state).length > 0 && selectUnsentReadIds(state);
 
@@ -53,6 +56,7 @@ export function startInboxListeners(context) {
   const { store } = context;
   return combineStops([
     startThreadListener(context),
+    watchState(store, selectHorsesCursor, () => store.dispatch(evictOrphanedMessages())),
     watchState(store, selectMemberships, () => listenToNotifications(context)),
     watchState(store, selectMemberships, () => listenToReadMarkers(context)),
     watchState(store, selectIsPushGranted, () => listenToPushToken(context)),

@@ -18,8 +18,10 @@ setLogLevel('silent');
  * Returns a phone, `{ services, setOnline }`, whose real Firebase adapters reach the emulators through
  * proxies. `setOnline(false)` cuts its connections.
  */
-export async function createEmulatorDevice() {
-  const proxies = await Promise.all(EMULATOR_NAMES.map((name) => startTcpProxy(backendConfig.ports[name])));
+export async function createEmulatorDevice({ roundTripMs } = {}) {
+  const proxies = await Promise.all(
+    EMULATOR_NAMES.map((name) => startTcpProxy(backendConfig.ports[name], roundTripMs)),
+  );
   const ports = Object.fromEntries(EMULATOR_NAMES.map((name, index) => [name, proxies[index].port]));
   const clients = createEmulatorClients({
     host: '127.0.0.1',

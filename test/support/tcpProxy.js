@@ -4,7 +4,7 @@ import { connect, createServer } from 'node:net';
 const LOOPBACK_HOST = '127.0.0.1';
 
 /** Starts a loopback proxy to `targetPort`. `setConnected(false)` cuts its connections and refuses new ones. */
-export async function startTcpProxy(targetPort) {
+export async function startTcpProxy(targetPort, roundTripMs = 0) {
   const sockets = new Set();
   let isConnected = true;
 
@@ -12,7 +12,13 @@ export async function startTcpProxy(targetPort) {
     sockets.add(source);
     source.on('error', () => destination.destroy());
     source.on('close', () => sockets.delete(source));
-    source.setNoDelay().pipe(destination);
+    source.setNoDelay();
+    if (roundTripMs === 0) {
+      source.pipe(destination);
+    } else {
+      source.on('data', (chunk) => setTimeout(() => destination.write(chunk), roundTripMs / 2));
+      source.on('end', () => setTimeout(() => destination.end(), roundTripMs / 2));
+    }
   }
 
   const server = createServer((clientSocket) => {

@@ -1,9 +1,11 @@
 import { DAY_MS } from '../../src/domain/time/calendar';
 import { evictEarlierMessages, loadEarlierMessages } from '../../src/store/chat/messageCache';
 import { selectChannelCursor, selectMessages, selectOutbox } from '../../src/store/chat/selectors';
+import { selectHorse } from '../../src/store/horses/selectors';
 import { openThread } from '../../src/store/slices/routing';
 import { buildMessageSeries, openChannel, sendText, waitForTexts } from '../support/chat';
 import { launchClient, startMemoryClient } from '../support/client';
+import { buildHorse } from '../support/factories';
 import { createMemoryStable } from '../support/memoryStable';
 
 afterEach(() => jest.restoreAllMocks());
@@ -138,4 +140,17 @@ test('messages that were unsent at a restart are sent in their order', async () 
 
   await waitForEmptyOutbox(restartedClient);
   expect(stable.listRecords('messages').map(({ text }) => text)).toEqual(['First', 'Second']);
+});
+
+test('the cached thread of a deleted horse is evicted', async () => {
+  const messages = buildMessageSeries(2, { channel: 'horse:bella', horseId: 'bella' });
+  const stable = createMemoryStable({ horses: [buildHorse()], messages });
+  const client = await startMemoryClient(stable);
+  await openChannel(client, 'horse:bella');
+  await openChannel(client);
+
+  stable.updateRecord('horses', 'bella', { deleted: true });
+
+  await client.waitForState((state) => !selectHorse(state, 'bella'));
+  expect(client.select(selectMessages, 'horse:bella')).toEqual([]);
 });

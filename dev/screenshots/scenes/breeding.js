@@ -38,5 +38,5 @@ export const BREEDING_SCENES = [
     ['Ember', 'radio'],
     'Embryo transfer',
   ]),
-  { name: 'breeding/horse-tab', play: (app) => openHorse(app, 'Bella', 'Breeding') },
+  { name: 'breeding/horse-tab', runSteps: (app) => openHorse(app, 'Bella', 'Breeding') },
 ];

@@ -27,12 +27,12 @@ async function seedUnreadThread() {
 }
 
 export const CHAT_SCENES = [
-  { name: 'chat/list', isMainState: true, play: (app) => app.openTab('Chat') },
-  { name: 'chat/list-loading', isFirstLoad: true, play: (app) => app.openTab('Chat') },
+  { name: 'chat/list', isMainState: true, runSteps: (app) => app.openTab('Chat') },
+  { name: 'chat/list-loading', isFirstLoad: true, runSteps: (app) => app.openTab('Chat') },
   {
     name: 'chat/list-empty',
     getAccount: getNewManager,
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Chat');
       await app.press('Not now');
     },
@@ -40,17 +40,21 @@ export const CHAT_SCENES = [
   {
     name: 'chat/notifications',
     isMainState: true,
-    async play(app) {
+    async runSteps(app) {
       await app.press(/^Notifications/);
       await app.press('Turn on');
       await app.waitForText('mentioned you');
     },
   },
-  { name: 'chat/notifications-empty', getAccount: getNewManager, play: (app) => app.press('Notifications') },
+  {
+    name: 'chat/notifications-empty',
+    getAccount: getNewManager,
+    runSteps: (app) => app.press('Notifications'),
+  },
   {
     name: 'chat/thread',
     isMainState: true,
-    async play(app) {
+    async runSteps(app) {
       await openThread(app, 'Bella');
       await app.waitForText('Keep hosing');
       await app.fillField('Message', 'Can you hold her @To');
@@ -58,7 +62,7 @@ export const CHAT_SCENES = [
   },
   {
     name: 'chat/stable-offline',
-    async play(app) {
+    async runSteps(app) {
       await openThread(app, 'Hilltop');
       await app.waitForText('Hay arrives');
       await app.setOffline(true);
@@ -70,7 +74,7 @@ export const CHAT_SCENES = [
   },
   {
     name: 'chat/photo',
-    async play(app) {
+    async runSteps(app) {
       await openThread(app, 'Gatsby');
       await app.press('Add a photo');
       await pickPhoto(app);
@@ -79,14 +83,14 @@ export const CHAT_SCENES = [
   },
   {
     name: 'chat/message-menu',
-    async play(app) {
+    async runSteps(app) {
       await openThread(app, 'Hilltop');
       await app.press(/^Tom Mercer: I’ll move/);
     },
   },
   {
     name: 'chat/not-sent',
-    async play(app) {
+    async runSteps(app) {
       await openThread(app, 'Casimir');
       await app.waitForText('Tove ·');
       await app.page.route(/documents:batchGet/, (route) => route.abort());
@@ -98,14 +102,14 @@ export const CHAT_SCENES = [
   {
     name: 'chat/unread-long-name',
     getAccount: seedUnreadThread,
-    async play(app) {
+    async runSteps(app) {
       await openThread(app, LONG_NAME);
       await app.waitForText('New messages');
     },
   },
   {
     name: 'chat/thread-not-cached',
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Chat');
       await app.setOffline(true);
       await openThread(app, 'Ember');
@@ -113,7 +117,7 @@ export const CHAT_SCENES = [
   },
   {
     name: 'chat/thread-loading',
-    async play(app) {
+    async runSteps(app) {
       await app.page.route(/:runQuery/, () => {});
       await openThread(app, 'Ember');
     },
@@ -121,7 +125,7 @@ export const CHAT_SCENES = [
   {
     name: 'chat/thread-empty',
     getAccount: getNewManager,
-    async play(app) {
+    async runSteps(app) {
       await openThread(app, 'Hilltop');
       await app.waitForText('Say hello');
     },

@@ -3,25 +3,29 @@ import { pressAll } from '../pressAll';
 import { openHorse } from '../steps';
 
 export const CONTACT_SCENES = [
-  { name: 'contacts/list', isMainState: true, play: (app) => app.press('Contacts') },
-  { name: 'contacts/loading', isFirstLoad: true, play: (app) => app.press('Contacts') },
+  { name: 'contacts/list', isMainState: true, runSteps: (app) => app.press('Contacts') },
+  { name: 'contacts/loading', isFirstLoad: true, runSteps: (app) => app.press('Contacts') },
   {
     name: 'contacts/empty',
     getAccount: async () => (await seedStable()).manager,
-    play: (app) => app.press('Contacts'),
+    runSteps: (app) => app.press('Contacts'),
   },
   {
     name: 'contacts/no-match',
-    async play(app) {
+    async runSteps(app) {
       await app.press('Contacts');
       await app.fillField('Search contacts', 'saddler');
     },
   },
-  { name: 'contacts/detail', isMainState: true, play: (app) => pressAll(app, ['Contacts', 'Piet Lammers']) },
+  {
+    name: 'contacts/detail',
+    isMainState: true,
+    runSteps: (app) => pressAll(app, ['Contacts', 'Piet Lammers']),
+  },
   {
     name: 'contacts/form-invalid',
     isMainState: true,
-    async play(app) {
+    async runSteps(app) {
       await pressAll(app, ['Contacts', 'Add a contact']);
       await app.fillField('Phone', 'ask Tom');
       await app.press('Save');
@@ -29,7 +33,7 @@ export const CONTACT_SCENES = [
   },
   {
     name: 'contacts/queued-long-name',
-    async play(app) {
+    async runSteps(app) {
       await pressAll(app, ['Contacts', 'Add a contact']);
       await app.setOffline(true);
       await app.fillField('Name', 'Wilhelmina Featherstonehaugh-Cholmondeley van der Westhuizen');
@@ -42,7 +46,7 @@ export const CONTACT_SCENES = [
   {
     name: 'contacts/import',
     isMainState: true,
-    async play(app) {
+    async runSteps(app) {
       await pressAll(app, ['Contacts', 'Import from device']);
       await app.press('Alice Thornton', 'checkbox');
       await app.press('Hugh Pemberton', 'checkbox');
@@ -50,7 +54,7 @@ export const CONTACT_SCENES = [
   },
   ...['denied', 'limited'].map((permission) => ({
     name: `contacts/import-${permission}`,
-    async play(app) {
+    async runSteps(app) {
       await app.page.evaluate((contactsPermission) => {
         globalThis.contactsPermission = contactsPermission;
       }, permission);
@@ -59,7 +63,7 @@ export const CONTACT_SCENES = [
   })),
   {
     name: 'contacts/on-horse',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Gatsby');
       await app.scrollToText('Piet Lammers');
     },

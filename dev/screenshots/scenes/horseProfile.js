@@ -23,7 +23,7 @@ async function seedLongNames() {
 function buildProfileScene({ horseName = 'Bella', tabName, buttonNames = [], ...scene }) {
   return {
     ...scene,
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, horseName, tabName);
       for (const buttonName of buttonNames) {
         await app.press(buttonName);

@@ -4,23 +4,23 @@ import { HORSE_PROFILE_SCENES } from './horseProfile';
 import { MEDIA_SCENES } from './media';
 
 export const HORSE_SCENES = [
-  { name: 'horses/list', isMainState: true, play: (app) => app.openTab('Horses') },
-  { name: 'horses/first-load', isFirstLoad: true, play: (app) => app.openTab('Horses') },
+  { name: 'horses/list', isMainState: true, runSteps: (app) => app.openTab('Horses') },
+  { name: 'horses/first-load', isFirstLoad: true, runSteps: (app) => app.openTab('Horses') },
   {
     name: 'horses/empty',
     getAccount: async () => (await seedStable()).manager,
-    play: (app) => app.openTab('Horses'),
+    runSteps: (app) => app.openTab('Horses'),
   },
   {
     name: 'horses/no-match',
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Horses');
       await app.fillField('Search horses', 'Pegasus');
     },
   },
   {
     name: 'horses/filters',
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Horses');
       await app.press('Filters');
     },
@@ -28,7 +28,7 @@ export const HORSE_SCENES = [
   {
     name: 'horses/edit',
     isMainState: true,
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella');
       await app.press('Edit horse');
       await app.fillField('Microchip', '528 210 004 515 416');
@@ -36,7 +36,7 @@ export const HORSE_SCENES = [
   },
   {
     name: 'horses/edit-discard',
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Horses');
       await app.press('Add a horse');
       await app.fillField('Year of birth', '15');
@@ -46,7 +46,7 @@ export const HORSE_SCENES = [
   },
   {
     name: 'horses/edit-pedigree',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Juniper');
       await app.press('Edit horse');
       await app.fillField('Sire', 'Gat');
@@ -55,7 +55,7 @@ export const HORSE_SCENES = [
   },
   {
     name: 'horses/edit-tack',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Ember');
       await app.press('Edit horse');
       await app.scrollToText('Copy from another horse');

@@ -34,7 +34,7 @@ export const MEDIA_SCENES = [
   {
     name: 'media/viewer',
     isMainState: true,
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella');
       await app.press('View photo 1 of 3');
       await app.press('Next');
@@ -42,7 +42,7 @@ export const MEDIA_SCENES = [
   },
   {
     name: 'media/photo-menu',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella');
       await app.press('Edit horse');
       await app.press('Photo 2');
@@ -50,14 +50,14 @@ export const MEDIA_SCENES = [
   },
   {
     name: 'media/note-draft',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella', 'Notes');
       await addNoteWithPhoto(app);
     },
   },
   {
     name: 'media/offline',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella', 'Notes');
       await app.setOffline(true);
       await addNoteWithPhoto(app);
@@ -68,7 +68,7 @@ export const MEDIA_SCENES = [
   {
     name: 'media/uploading',
     getAccount: seedStableWithBella,
-    async play(app) {
+    async runSteps(app) {
       await app.page.route(UPLOAD_URL_PATTERN, () => {});
       await openHorse(app, 'Bella');
       await app.press('Edit horse');
@@ -82,7 +82,7 @@ export const MEDIA_SCENES = [
   {
     name: 'media/failed',
     getAccount: seedStableWithBella,
-    async play(app) {
+    async runSteps(app) {
       await app.page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
       await openHorse(app, 'Bella', 'Notes');
       await addNoteWithPhoto(app);

@@ -38,7 +38,7 @@ export const NUTRITION_SCENES = [
   buildScene('nutrition/totals', ['Morning', 'Totals']),
   {
     name: 'nutrition/round-offline',
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Feed');
       await app.press('Evening');
       await app.setOffline(true);
@@ -47,7 +47,7 @@ export const NUTRITION_SCENES = [
   },
   {
     name: 'nutrition/round-resumed',
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Feed');
       await app.setOffline(true);
       for (const name of [
@@ -65,7 +65,7 @@ export const NUTRITION_SCENES = [
   buildScene('nutrition/plan-empty', [PLAN], NEW_STABLE),
   {
     name: 'nutrition/plan-no-match',
-    async play(app) {
+    async runSteps(app) {
       await app.openTab('Feed');
       await app.press(...PLAN);
       await app.fillField('Search the plan', 'Barley');
@@ -80,11 +80,11 @@ export const NUTRITION_SCENES = [
     /^Copy the whole plan/,
     [/^Replace their/, 'switch'],
   ]),
-  { name: 'nutrition/horse-tab', play: (app) => openHorse(app, 'Bella', 'Nutrition') },
+  { name: 'nutrition/horse-tab', runSteps: (app) => openHorse(app, 'Bella', 'Nutrition') },
   {
     name: 'nutrition/horse-history',
     getAccount: ({ accounts }) => accounts.vet,
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella', 'Nutrition');
       await app.scrollToText('Given · Yesterday');
     },

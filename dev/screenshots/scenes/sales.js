@@ -10,7 +10,7 @@ import { LONG_NAME } from './horseProfile';
 function buildSalesScene({ buttonNames = [], isOffline, ...scene }) {
   return {
     ...scene,
-    async play(app) {
+    async runSteps(app) {
       for (const buttonName of [/^Sales/, ...buttonNames]) {
         await app.press(buttonName);
       }
@@ -54,19 +54,23 @@ const APP_SCENES = [
 ].map(buildSalesScene);
 
 const PAGE_SCENES = [
-  { name: 'sales-page/listing', isMainState: true, play: (app, demo) => app.page.goto(demo.salesPageUrl) },
+  {
+    name: 'sales-page/listing',
+    isMainState: true,
+    runSteps: (app, demo) => app.page.goto(demo.salesPageUrl),
+  },
   {
     name: 'sales-page/invalid',
     isMainState: true,
-    play: (app, demo) => sendEnquiry(app, demo, 'lena@buyer'),
+    runSteps: (app, demo) => sendEnquiry(app, demo, 'lena@buyer'),
   },
   {
     name: 'sales-page/sent',
-    play: (app, demo) => sendEnquiry(app, demo, `${createRandomId()}@buyer.example`),
+    runSteps: (app, demo) => sendEnquiry(app, demo, `${createRandomId()}@buyer.example`),
   },
   {
     name: 'sales-page/rate-limited',
-    async play(app, demo) {
+    async runSteps(app, demo) {
       const email = `${createRandomId()}@buyer.example`;
       for (let index = 0; index < 6; index += 1) {
         await sendEnquiry(app, demo, email);
@@ -74,10 +78,10 @@ const PAGE_SCENES = [
       }
     },
   },
-  { name: 'sales-page/not-found', play: (app, demo) => app.page.goto(`${demo.salesPageUrl}-unknown`) },
+  { name: 'sales-page/not-found', runSteps: (app, demo) => app.page.goto(`${demo.salesPageUrl}-unknown`) },
   {
     name: 'sales-page/sold',
-    async play(app, { stableId }) {
+    async runSteps(app, { stableId }) {
       const listing = await readRecord({ stableId, collection: 'saleListings', id: 'harlow-sale' });
       await app.page.goto(listing.publicUrl);
     },
@@ -86,7 +90,7 @@ const PAGE_SCENES = [
 
 export const SALES_SCENES = [
   ...APP_SCENES,
-  { name: 'sales/horse-tab', play: (app) => openHorse(app, 'Casimir', 'Sale') },
-  { name: 'sales/horse-tab-empty', play: (app) => openHorse(app, 'Bella', 'Sale') },
+  { name: 'sales/horse-tab', runSteps: (app) => openHorse(app, 'Casimir', 'Sale') },
+  { name: 'sales/horse-tab-empty', runSteps: (app) => openHorse(app, 'Bella', 'Sale') },
   ...PAGE_SCENES,
 ];

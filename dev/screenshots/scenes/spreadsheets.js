@@ -16,21 +16,28 @@ async function chooseFile(app, buffer) {
 }
 
 export const SPREADSHEET_SCENES = [
-  { name: 'spreadsheets/import', play: (app) => openFromSettings(app, 'Import horses') },
-  { name: 'spreadsheets/import-unreadable', play: (app) => chooseFile(app, Buffer.from('Zoë,', 'latin1')) },
+  { name: 'spreadsheets/import', runSteps: (app) => openFromSettings(app, 'Import horses') },
+  {
+    name: 'spreadsheets/import-unreadable',
+    runSteps: (app) => chooseFile(app, Buffer.from('Zoë,', 'latin1')),
+  },
   {
     name: 'spreadsheets/import-columns',
-    play: (app) => chooseFile(app, Buffer.from(HORSE_LIST.replace('Name', 'Animal'))),
+    runSteps: (app) => chooseFile(app, Buffer.from(HORSE_LIST.replace('Name', 'Animal'))),
   },
   {
     name: 'spreadsheets/import-preview',
     isMainState: true,
-    play: (app) => chooseFile(app, Buffer.from(HORSE_LIST)),
+    runSteps: (app) => chooseFile(app, Buffer.from(HORSE_LIST)),
   },
-  { name: 'spreadsheets/export', isMainState: true, play: (app) => openFromSettings(app, 'Export records') },
+  {
+    name: 'spreadsheets/export',
+    isMainState: true,
+    runSteps: (app) => openFromSettings(app, 'Export records'),
+  },
   {
     name: 'spreadsheets/export-offline',
-    async play(app) {
+    async runSteps(app) {
       await openFromSettings(app, 'Export records');
       await app.setOffline(true);
     },

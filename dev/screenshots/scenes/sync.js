@@ -1,8 +1,8 @@
 import { seedMember, seedRecords, seedStable, writeDocument } from '../../seed/emulatorAdmin';
 import { openHorse } from '../steps';
 
-/** Returns a scene in its own stable, in which the manager has renamed Bella offline before `play` runs. */
-function buildOfflineEditScene({ play, ...scene }) {
+/** Returns a scene in its own stable, in which the manager has renamed Bella offline before `runSteps` runs. */
+function buildOfflineEditScene({ runSteps, ...scene }) {
   let stable;
   return {
     ...scene,
@@ -14,29 +14,29 @@ function buildOfflineEditScene({ play, ...scene }) {
       stable = { stableId, horse, member: await seedMember(stableId) };
       return manager;
     },
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella');
       await app.setOffline(true);
       await app.press('Edit horse');
       await app.fillField('Name', 'Bella Donna');
       await app.press('Save');
       await app.press('Back');
-      await play(app, stable);
+      await runSteps(app, stable);
     },
   };
 }
 
 export const SYNC_SCENES = [
-  buildOfflineEditScene({ name: 'sync/offline', play: (app) => app.waitForText('Queued') }),
+  buildOfflineEditScene({ name: 'sync/offline', runSteps: (app) => app.waitForText('Queued') }),
   buildOfflineEditScene({
     name: 'sync/queued',
     isMainState: true,
-    play: (app) => app.press('Offline · 1 change waiting to send'),
+    runSteps: (app) => app.press('Offline · 1 change waiting to send'),
   }),
   buildOfflineEditScene({
     name: 'sync/conflict',
     isMainState: true,
-    async play(app, { stableId, horse, member }) {
+    async runSteps(app, { stableId, horse, member }) {
       await seedRecords(stableId, 'horses', [
         {
           ...horse,
@@ -53,7 +53,7 @@ export const SYNC_SCENES = [
   }),
   buildOfflineEditScene({
     name: 'sync/rejected',
-    async play(app, { stableId, horse }) {
+    async runSteps(app, { stableId, horse }) {
       const tombstone = {
         name: 'Bella',
         deleted: true,
@@ -69,7 +69,7 @@ export const SYNC_SCENES = [
   }),
   {
     name: 'sync/empty',
-    async play(app) {
+    async runSteps(app) {
       await app.press('Settings');
       await app.pressText('Sync');
     },

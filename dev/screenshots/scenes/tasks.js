@@ -51,12 +51,12 @@ export const TASK_SCENES = [
   buildScene('tasks/edit-horses', ['Add a task', 'Training', 'Horses']),
   buildScene('tasks/breeding-only', [/^Cold hose left fore/, 'Training']),
   buildScene('tasks/read-only', [/^Flu booster/], { getAccount: ({ accounts }) => accounts.vet }),
-  { name: 'tasks/drag-to-tab', play: (app) => holdCard(app, 'Muck out barn A', { x: 290, y: 200 }) },
-  { name: 'tasks/drag-reorder', play: (app) => holdCard(app, 'Muck out barn A', { x: 130, y: 540 }) },
+  { name: 'tasks/drag-to-tab', runSteps: (app) => holdCard(app, 'Muck out barn A', { x: 290, y: 200 }) },
+  { name: 'tasks/drag-reorder', runSteps: (app) => holdCard(app, 'Muck out barn A', { x: 130, y: 540 }) },
   {
     name: 'tasks/dropped-after-scrolling',
     getAccount: seedLongNames,
-    async play(app) {
+    async runSteps(app) {
       await holdCard(app, /^1\. /, { x: 130, y: 750 });
       await app.page.waitForTimeout(4000);
       await app.page.mouse.up();
@@ -64,15 +64,15 @@ export const TASK_SCENES = [
   },
   {
     name: 'tasks/horse-visits',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Bella');
       await app.scrollToText('Next vet and farrier');
     },
   },
-  { name: 'tasks/horse-tab', play: (app) => openHorse(app, 'Casimir', 'Tasks') },
+  { name: 'tasks/horse-tab', runSteps: (app) => openHorse(app, 'Casimir', 'Tasks') },
   {
     name: 'tasks/log-training',
-    async play(app) {
+    async runSteps(app) {
       await openHorse(app, 'Casimir', 'Tasks');
       await app.press('Log training');
     },

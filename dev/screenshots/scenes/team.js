@@ -13,16 +13,16 @@ async function seedInvitedAccount({ emailVerified }) {
 }
 
 /** Accept Invite opens by itself only on the first sign-in, so these scenes sign in through the screen. */
-function buildInvitationScene({ emailVerified, play, ...scene }) {
+function buildInvitationScene({ emailVerified, runSteps, ...scene }) {
   return {
     ...scene,
     getAccount: () => null,
-    async play(app) {
+    async runSteps(app) {
       const { email, password } = await seedInvitedAccount({ emailVerified });
       await app.fillField('Email', email);
       await app.fillField('Password', password);
       await app.press('Sign in');
-      await play(app);
+      await runSteps(app);
     },
   };
 }
@@ -37,7 +37,7 @@ function buildRemovalScene() {
       account = await seedMember(stableId);
       return account;
     },
-    async play(app) {
+    async runSteps(app) {
       await seedRecords(stableId, 'members', [
         { ...account, userId: account.id, role: 'member', status: 'removed' },
       ]);
@@ -47,17 +47,17 @@ function buildRemovalScene() {
 }
 
 export const TEAM_SCENES = [
-  { name: 'team/list', isMainState: true, play: (app) => app.press('Team') },
-  { name: 'team/loading', isFirstLoad: true, play: (app) => app.press('Team') },
+  { name: 'team/list', isMainState: true, runSteps: (app) => app.press('Team') },
+  { name: 'team/loading', isFirstLoad: true, runSteps: (app) => app.press('Team') },
   {
     name: 'team/alone',
     getAccount: async () => (await seedStable()).manager,
-    play: (app) => app.press('Team'),
+    runSteps: (app) => app.press('Team'),
   },
   {
     name: 'team/as-vet',
     getAccount: ({ accounts }) => accounts.vet,
-    play: (app) => pressAll(app, ['Settings', 'Team']),
+    runSteps: (app) => pressAll(app, ['Settings', 'Team']),
   },
   {
     name: 'team/offline-long-names',
@@ -73,41 +73,41 @@ export const TEAM_SCENES = [
       await seedInvitation({ ...invitation, email: 'joe@hilltop.example', expiresAt: Date.now() });
       return manager;
     },
-    async play(app) {
+    async runSteps(app) {
       await app.press('Team');
       await app.setOffline(true);
     },
   },
   {
     name: 'team/invitation-menu',
-    play: (app, { emailDomain }) => pressAll(app, ['Team', `sam@${emailDomain}`]),
+    runSteps: (app, { emailDomain }) => pressAll(app, ['Team', `sam@${emailDomain}`]),
   },
   {
     name: 'team/invite',
     isMainState: true,
-    async play(app) {
+    async runSteps(app) {
       await pressAll(app, ['Team', 'Invite someone']);
       await app.fillField('Email', 'piet@farriery');
       await app.press('Limited', 'radio');
       await app.press('Send invitation');
     },
   },
-  { name: 'team/member', isMainState: true, play: (app) => pressAll(app, ['Team', 'Dr Okafor']) },
+  { name: 'team/member', isMainState: true, runSteps: (app) => pressAll(app, ['Team', 'Dr Okafor']) },
   {
     name: 'team/share-horses',
-    play: (app) => pressAll(app, ['Team', 'Dr Okafor', 'Change role or horses', 'Shared horses']),
+    runSteps: (app) => pressAll(app, ['Team', 'Dr Okafor', 'Change role or horses', 'Shared horses']),
   },
-  { name: 'team/transfer', play: (app) => pressAll(app, ['Team', 'Tom Mercer', 'Transfer ownership']) },
+  { name: 'team/transfer', runSteps: (app) => pressAll(app, ['Team', 'Tom Mercer', 'Transfer ownership']) },
   buildRemovalScene(),
   buildInvitationScene({
     name: 'team/accept-invite',
     isMainState: true,
     emailVerified: true,
-    play: (app) => app.waitForText('Join Hilltop'),
+    runSteps: (app) => app.waitForText('Join Hilltop'),
   }),
   buildInvitationScene({
     name: 'team/verify-email',
     emailVerified: false,
-    play: (app) => app.waitForText('Verify your email first'),
+    runSteps: (app) => app.waitForText('Verify your email first'),
   }),
 ];

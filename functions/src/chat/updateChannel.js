@@ -6,7 +6,7 @@ import { runTransaction } from '../common/documents';
 import { readLiveRecords, readRecord, writeRecord } from '../common/records';
 
 /** Returns the fields of the `channels` record whose latest message is `message`. */
-export function summariseMessage(message) {
+function summariseMessage(message) {
   return {
     horseId: message.horseId,
     messageId: message.id,

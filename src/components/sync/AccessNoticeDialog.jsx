@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectAccessNotice } from '../../store/session/selectors';
 import { setAccessNotice } from '../../store/slices/session';
@@ -7,9 +8,10 @@ import { ConfirmDialog } from '../ui';
 export function AccessNoticeDialog() {
   const dispatch = useDispatch();
   const notice = useSelector(selectAccessNotice);
+  const isFocused = useIsFocused();
   return (
     <ConfirmDialog
-      isVisible={notice !== null}
+      isVisible={notice !== null && isFocused}
       title="Your access has changed"
       message={notice}
       confirmTitle="OK"

@@ -52,7 +52,9 @@ export function ChipRow({ children }) {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   target: { minHeight: sizes.touchTarget, maxWidth: 260, justifyContent: 'center' },
   chip: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.chip,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

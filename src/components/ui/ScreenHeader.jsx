@@ -25,7 +25,7 @@ export function ScreenHeader({ title, subtitle, children }) {
   );
 }
 
-export function BackButton() {
+function BackButton() {
   const navigation = useNavigation();
   return <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />;
 }

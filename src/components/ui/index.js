@@ -31,7 +31,7 @@ export { useDeferredAction } from './modals/useDeferredAction';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenBlock, ScreenFooter, ScreenList, ScreenScrollView } from './Screen';
-export { BackButton, NavigationBar, ScreenHeader } from './ScreenHeader';
+export { NavigationBar, ScreenHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';

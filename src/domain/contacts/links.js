@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { phone as parsePhoneNumber } from 'phone';
 
 /** Returns the digits to dial for `phone`, without an extension or the "(0)" that follows a country code. */
 export function toDialString(phone) {
@@ -6,11 +6,13 @@ export function toDialString(phone) {
   return number.replace('(0)', '').replace(/[^\d+]/g, '');
 }
 
-/** WhatsApp needs a country code. That of `regionCode` is assumed only for a number that is valid there. */
+/** WhatsApp needs a country code. That of `regionCode` is assumed only for a valid mobile number there. */
 function getWhatsAppUrl(dialString, regionCode) {
-  const number = parsePhoneNumberFromString(dialString, regionCode);
-  const isUsable = dialString.startsWith('+') ? number?.isPossible() : number?.isValid();
-  return isUsable ? `https://wa.me/${number.number.slice(1)}` : null;
+  const internationalString = dialString.replace(/^00/, '+');
+  const number = internationalString.startsWith('+')
+    ? internationalString
+    : regionCode && parsePhoneNumber(dialString, { country: regionCode }).phoneNumber;
+  return /^\+\d{8,15}$/.test(number) ? `https://wa.me/${number.slice(1)}` : null;
 }
 
 /** Returns the `{ call, message, whatsApp, email }` URLs of a contact. Each is null if its details allow none. */

@@ -1,7 +1,7 @@
 import { UserFacingError } from '../errors';
 import { formatInteger } from '../text/format';
 
-export const MAX_IMPORT_ROW_COUNT = 2000;
+const MAX_IMPORT_ROW_COUNT = 2000;
 
 const MAX_FILE_MEGABYTES = 10;
 

@@ -6,7 +6,7 @@ import { isManager, isStaff } from '../team/roles';
 const MAX_IN_FILTER_VALUES = 30;
 
 export const FULL_SCOPE = null;
-export const EMPTY_SCOPE = [];
+const EMPTY_SCOPE = [];
 
 /** Staff read everything. A limited member reads records in which one of `fields` is a shared horse. */
 export function getSharedHorseScope(membership, fields = ['horseId']) {

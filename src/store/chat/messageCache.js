@@ -1,7 +1,8 @@
 // The cached messages of a channel are contiguous: they end at its cursor and have no gap.
 import { buildEarlierMessagesQuery, MESSAGE_PAGE_SIZE } from '../../domain/chat/queries';
 import { parseRecords } from '../../domain/records/records';
-import { selectCursor, selectRecordOrTombstone } from '../records/selectors';
+import { selectConfirmedRecord, selectCursor, selectRecordOrTombstone } from '../records/selectors';
+import { pruneRecords } from '../records/thunks';
 import { selectOpenMembership, selectStableId } from '../session/selectors';
 import { receiveRecords } from '../slices/records';
 import { selectChannelCursor, selectMessages } from './selectors';
@@ -54,5 +55,13 @@ export function evictEarlierMessages({ stableId, channel }) {
         receiveMessages({ stableId, channel, removedIds, cursorFields: { hasEarlierMessages: true } }),
       );
     }
+  };
+}
+
+/** Only an open thread has a listener, so the tombstones of a deleted horse's messages never arrive. */
+export function evictOrphanedMessages() {
+  return (dispatch, getState) => {
+    const isHorseDeleted = (horseId) => selectConfirmedRecord(getState(), 'horses', horseId)?.deleted;
+    dispatch(pruneRecords('messages', ({ horseId }) => !horseId || !isHorseDeleted(horseId)));
   };
 }

@@ -125,6 +125,11 @@ export function selectRecordTitle(state, collection, id) {
   return (record && COLLECTIONS[collection].getTitle(record)) ?? 'Unknown';
 }
 
+/** Returns the cached record or tombstone without queued changes, in a collection that is partitioned by id. */
+export function selectConfirmedRecord(state, collection, id) {
+  return selectConfirmedPartitions(state, collection)[getPartitionKey(collection, { id })]?.[id];
+}
+
 /** Returns the cached records and tombstones of `collection`, without queued changes. */
 export function selectConfirmedRecords(state, collection) {
   return Object.values(selectConfirmedPartitions(state, collection)).flatMap(Object.values);

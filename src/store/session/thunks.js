@@ -23,7 +23,7 @@ function ensureProfile(database, authUser) {
 }
 
 /** Opens the app for `authUser`, who has just signed in, with any queue that they left on this phone. */
-export function openSession(authUser) {
+function openSession(authUser) {
   return async (dispatch, _getState, { database, stateStorage }) => {
     const { displayName } = await ensureProfile(database, authUser);
     const userSlices = await stateStorage.readUserSlices(authUser.id);

@@ -2,6 +2,7 @@
 // The reducer is written without Immer, which would traverse and freeze every received record.
 import { createAction } from '@reduxjs/toolkit';
 import { groupByKey } from '../../domain/arrays';
+import { COLLECTIONS } from '../../domain/records/collections';
 import { getPartitionKey } from '../../domain/records/partitions';
 import { completeMutation } from './mutationQueue';
 
@@ -18,7 +19,7 @@ function isNewerVersion(record, cachedRecord) {
   return !cachedRecord || record.version > cachedRecord.version;
 }
 
-/** A committed result has the phone's time until the server's copy of the same version replaces it. */
+/** A committed result has the phone's time in its `serverTimeFields` until the server's copy replaces it. */
 function isNewerServerCopy(record, cachedRecord) {
   return (
     isNewerVersion(record, cachedRecord) ||
@@ -71,7 +72,8 @@ function removeRecords(state, collection, ids) {
 
 function applySnapshot(state, { collection, records = [], removedIds = [], cursor }) {
   const prunedState = removeRecords(state, collection, removedIds);
-  const nextState = storeRecords(prunedState, collection, records, isNewerServerCopy);
+  const shouldReplace = COLLECTIONS[collection].serverTimeFields ? isNewerServerCopy : isNewerVersion;
+  const nextState = storeRecords(prunedState, collection, records, shouldReplace);
   return cursor ? { ...nextState, cursors: { ...state.cursors, [collection]: cursor } } : nextState;
 }
 

@@ -5,8 +5,8 @@ export function addCleanup(cleanup) {
   cleanups.unshift(cleanup);
 }
 
-afterEach(async () => {
+export async function runCleanups() {
   for (const cleanup of cleanups.splice(0)) {
     await cleanup();
   }
-});
+}

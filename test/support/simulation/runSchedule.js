@@ -34,6 +34,11 @@ function recordCommittedWrites(database, writes) {
   };
 }
 
+/** A phone keeps its own time in the `updatedAt` of a version that it wrote. */
+function normaliseRecords(records) {
+  return sortByKey(records, ({ id }) => id).map(({ updatedAt, ...record }) => record);
+}
+
 function listDuplicateKeys(items, getKey) {
   return [...groupByKey(items, getKey)].filter(([key, group]) => key && group.length > 1).map(([key]) => key);
 }
@@ -92,11 +97,10 @@ export async function runSchedule(schedule, { devices, accounts, listRecords, sl
   const declinedIds = new Set();
   devices.forEach(({ services }) => recordCommittedWrites(services.database, writes));
   const phones = devices.map(createSimulatedPhone);
-  const sortById = (records) => sortByKey(records, ({ id }) => id);
 
   async function readServerRecords() {
     const entries = await Promise.all(
-      COLLECTION_NAMES.map(async (name) => [name, sortById(await listRecords(name))]),
+      COLLECTION_NAMES.map(async (name) => [name, normaliseRecords(await listRecords(name))]),
     );
     return Object.fromEntries(entries);
   }
@@ -105,7 +109,7 @@ export async function runSchedule(schedule, { devices, accounts, listRecords, sl
     return phones.flatMap(({ store }, index) => {
       const state = store.getState();
       const names = COLLECTION_NAMES.filter(
-        (name) => !isEqual(sortById(selectRecords(state, name)), serverRecords[name]),
+        (name) => !isEqual(normaliseRecords(selectRecords(state, name)), serverRecords[name]),
       );
       return [...names, ...(selectQueuedCount(state) > 0 ? ['queue'] : [])].map(
         (name) => `${name} of phone ${index}`,
