@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -10,6 +10,7 @@ import { createVideoPlayer } from 'expo-video';
 import { UserFacingError } from '../domain/errors';
 import { encodeVariant, fitSize } from '../domain/media/encoding';
 import { MAX_VIDEO_DURATION_SEC, PHOTO_MIME_TYPE, VIDEO_MIME_TYPE } from '../domain/media/limits';
+import { eraseVideoMetadata } from '../domain/media/videoMetadata';
 import { applyTimeout } from './requests';
 
 const MEDIA_TYPE_BY_KIND = { photo: 'images', video: 'videos' };
@@ -94,6 +95,17 @@ async function renderPoster({ uri, durationSec }) {
   }
 }
 
+/** `uri` is the picker's copy in the cache directory, so the user's original is not changed. */
+function prepareVideo({ uri, byteCount }) {
+  const handle = new File(uri).open(FileMode.ReadWrite);
+  try {
+    eraseVideoMetadata(handle);
+  } finally {
+    handle.close();
+  }
+  return { uri, mimeType: VIDEO_MIME_TYPE, byteCount };
+}
+
 /** The camera and the photo library. An asset is `{ kind, uri, byteCount, durationSec }`. */
 export const mediaPicker = {
   async pickAssets(request) {
@@ -103,13 +115,10 @@ export const mediaPicker = {
 
   /** Resolves to the `width`, `height` and `files` of a draft. The thumbnail of a video is its poster. */
   async prepareAsset(asset) {
-    const { kind, uri, byteCount } = asset;
-    const image = await (kind === 'video' ? renderPoster(asset) : renderImage(uri));
+    const { kind } = asset;
+    const image = await (kind === 'video' ? renderPoster(asset) : renderImage(asset.uri));
     try {
-      const display =
-        kind === 'video'
-          ? { uri, mimeType: VIDEO_MIME_TYPE, byteCount }
-          : await saveVariant(image, 'display');
+      const display = kind === 'video' ? prepareVideo(asset) : await saveVariant(image, 'display');
       const thumbnail = await saveVariant(image, 'thumbnail');
       return { ...fitSize(image, MAX_RECORDED_EDGE), files: { display, thumbnail } };
     } finally {

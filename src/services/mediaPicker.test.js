@@ -1,9 +1,15 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { createVideoPlayer } from 'expo-video';
+import { buildBox, openBuffer } from '../../test/support/fakes/videoFile';
 import { mediaPicker } from './mediaPicker';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ size: 1000 })) }));
+const mockOpenFile = jest.fn(() => openBuffer(Buffer.alloc(0)));
+
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(() => ({ size: 1000, open: mockOpenFile })),
+  FileMode: {},
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -83,6 +89,16 @@ test('a video keeps its file and gets a poster', async () => {
     display: { uri: 'file:///clip.mov' },
     thumbnail: { uri: 'file:///640x360.jpeg' },
   });
+});
+
+test('a video loses its location', async () => {
+  const video = buildBox('moov', buildBox('udta', '+52.2053+000.1218/'));
+  mockOpenFile.mockReturnValueOnce(openBuffer(video));
+  mockPlayer('readyToPlay');
+
+  await mediaPicker.prepareAsset(VIDEO);
+
+  expect(video.includes('+52.2053')).toBe(false);
 });
 
 test('a video that does not load is rejected', async () => {
