@@ -1,3 +1,4 @@
+import { LogBox } from 'react-native';
 import { createAuthPersistence } from '../src/services/authPersistence';
 import { DatePicker } from '../src/services/DatePicker';
 import { deviceContacts } from '../src/services/deviceContacts';
@@ -5,6 +6,9 @@ import { documents } from '../src/services/documents';
 import { mediaFiles } from '../src/services/mediaFiles';
 import { mediaPicker } from '../src/services/mediaPicker';
 import { network } from '../src/services/network';
+
+// react-native-modal causes this warning.
+LogBox.ignoreLogs(['InteractionManager has been deprecated']);
 
 export const authPersistence = createAuthPersistence();
 

@@ -1,4 +1,5 @@
 import { getStorageState, openApp, removeCache, VIEWPORTS } from './appSession';
+import { listControlProblems } from './controlProblems';
 import { doubleTextSize } from './largeText';
 
 const SETTLE_DELAY_MS = 450;
@@ -47,6 +48,10 @@ export async function captureScene({ browser, demo, scene }) {
       await app.page.emulateMedia({ colorScheme });
       await app.setViewport(viewport);
       await app.page.waitForTimeout(SETTLE_DELAY_MS);
+      if (viewport === VIEWPORTS.phone && colorScheme === 'dark') {
+        const problems = await app.page.evaluate(listControlProblems);
+        problems.forEach((problem) => console.error(`Scene ${scene.name}: ${problem}`));
+      }
       if (hasLargeText) {
         await app.page.evaluate(doubleTextSize);
         await app.page.waitForTimeout(SETTLE_DELAY_MS);

@@ -53,7 +53,7 @@ async function encodePhoto(image, variant) {
 }
 
 /** Stores a file on the media server for `owner`, which is `{ stableId, scope, authorId }`. Returns its remote id. */
-async function seedFile(owner, { bytes, mimeType }) {
+export async function seedFile(owner, { bytes, mimeType }) {
   const remoteId = buildRemoteId({ ...owner, randomId: createRandomId() });
   const url = await createFakeObjectStorage().createUploadUrl(remoteId, {
     mimeType,

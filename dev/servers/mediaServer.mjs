@@ -66,6 +66,8 @@ export async function startMediaServer({ port, host }) {
   const objects = new Map();
   const server = createServer(async (request, response) => {
     CORS_HEADER_NAMES.forEach((name) => response.setHeader(name, '*'));
+    // A client that reuses an idle connection just as the server closes it would fail.
+    response.setHeader('Connection', 'close');
     try {
       const { pathname, searchParams: parameters } = new URL(request.url, 'http://localhost');
       const key = decodeURIComponent(pathname.slice(1));

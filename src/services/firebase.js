@@ -1,4 +1,4 @@
-import { initializeApp } from 'firebase/app';
+import { initializeApp, setLogLevel } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
@@ -9,6 +9,8 @@ import { createDatabase } from './database';
 
 /** Returns the SDK clients for `config`. `persistence` stores the sign-in between launches. */
 export function createFirebaseClients({ config, persistence, appName }) {
+  // The SDK logs each failed request with its content. The caller receives the error anyway.
+  setLogLevel('silent');
   const app = initializeApp(config, appName);
   return {
     app,

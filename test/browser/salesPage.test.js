@@ -180,3 +180,13 @@ test('the first view is at most 300 KB', async () => {
 
   expect(byteCount).toBeLessThanOrEqual(300_000);
 });
+
+test('the first view of a long gallery loads only the thumbnails near the screen', async () => {
+  const photoIds = Array.from({ length: 20 }, (_, index) => `photo${index}`);
+  const { url, mediaOwner } = await seedSale({ listingFields: { mediaIds: photoIds } });
+  await Promise.all(photoIds.map((id) => seedPhoto({ ...mediaOwner, id })));
+
+  const { responses } = await openPage(url);
+
+  expect(responses.filter((response) => response.url().endsWith('/thumbnail'))).toHaveLength(5);
+});

@@ -1,4 +1,4 @@
-import { deleteApp, setLogLevel } from 'firebase/app';
+import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import backendConfig from '../../dev/backendConfig.json';
 import { createEmulatorClients } from '../../dev/emulatorClients';
@@ -10,9 +10,6 @@ import { startTcpProxy } from './tcpProxy';
 
 const EMULATOR_NAMES = ['auth', 'firestore', 'functions'];
 const RECONNECT_INTERVAL_MS = 8000;
-
-// The SDK logs each cut connection and each denial, which the tests cause on purpose.
-setLogLevel('silent');
 
 /**
  * Returns a phone, `{ services, setOnline }`, whose real Firebase adapters reach the emulators through

@@ -5,8 +5,8 @@ import { Text } from './Text';
 
 const AVATAR_TONES = ['primary', 'accent', 'info', 'breeding'];
 
-function getTone(initials) {
-  const codeSum = Array.from(initials).reduce((sum, letter) => sum + letter.codePointAt(0), 0);
+function getTone(name) {
+  const codeSum = Array.from(name).reduce((sum, letter) => sum + letter.codePointAt(0), 0);
   return AVATAR_TONES[codeSum % AVATAR_TONES.length];
 }
 
@@ -14,7 +14,7 @@ function getTone(initials) {
 export function Avatar({ name, size = 40 }) {
   const { tones } = useTheme();
   const initials = getInitials(name);
-  const tone = getTone(initials);
+  const tone = getTone(name);
   const circle = {
     width: size,
     height: size,

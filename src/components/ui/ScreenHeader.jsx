@@ -76,6 +76,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   cancel: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   bar: { minHeight: 60, paddingHorizontal: spacing.lg },
-  side: { flex: 1, minWidth: 64 },
-  title: { flexShrink: 1, maxWidth: '56%' },
+  side: { minWidth: 56 },
+  title: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useToast } from '../../hooks/useToast';
 import { createStyles } from '../../theme/theme';
 import { Icon } from './Icon';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,14 +18,12 @@ export function ValueRow({ label, value, copyText }) {
   }
 
   const content = (
-    <>
-      <Text color="textMuted" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="bodyStrong" align="right" style={styles.value}>
+    <Row isFlexible isWrapping justify="space-between" style={styles.content}>
+      <Text color="textMuted">{label}</Text>
+      <Text variant="bodyStrong" style={styles.value}>
         {value}
       </Text>
-    </>
+    </Row>
   );
   if (!copyText) {
     return <View style={styles.row}>{content}</View>;
@@ -42,10 +41,10 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     minHeight: sizes.input,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-  label: { maxWidth: '45%' },
-  value: { flex: 1, minWidth: 0 },
+  content: { minWidth: 0, columnGap: spacing.sm },
+  value: { maxWidth: '100%' },
 }));

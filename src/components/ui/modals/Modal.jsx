@@ -48,7 +48,11 @@ function QueuedModal({ isVisible, position, onClose, onHidden, children }) {
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       customBackdrop={
-        <Pressable accessible={false} onPress={onClose} style={{ flex: 1, backgroundColor: colors.scrim }} />
+        <Pressable
+          accessible={false}
+          onPress={onClose}
+          style={{ flex: 1, backgroundColor: colors.backdrop }}
+        />
       }
       backdropOpacity={1}
       deviceWidth={width}

@@ -69,6 +69,13 @@
     0 0 0 3px var(--primary);
 }
 
+/* Lazy loading alone fetches thumbnails that are far outside a phone's screen. */
+@media (scripting: enabled) and (max-width: 470px) {
+  .thumbnails:not(.scrolled) a:nth-child(n + 6) img {
+    display: none;
+  }
+}
+
 .thumbnails img {
   position: absolute;
   width: 100%;
@@ -106,7 +113,7 @@
 
 .facts {
   display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(auto-fit, minmax(max(5.5rem, 30%), 1fr));
   gap: 12px 8px;
   margin-top: 12px;
   padding: 14px 0;
