@@ -47,6 +47,21 @@ function wrapTransaction(transaction, liteFirestore) {
 export function createDatabase({ firestore, liteFirestore }) {
   const listenOptions = { includeMetadataChanges: true };
 
+  /** Awaits `onPage(documents)` for each page of `query`. No page outlasts the timeout on a weak signal. */
+  async function readPages(query, onPage) {
+    const firstPageQuery = buildSdkQuery(liteSdk, liteFirestore, {
+      ...query,
+      limit: query.limit ?? PAGE_SIZE,
+    });
+    let pageQuery = firstPageQuery;
+    while (pageQuery) {
+      const { docs } = await awaitRequest(liteSdk.getDocs(pageQuery), QUERY_TIMEOUT_MS);
+      await onPage(docs.map((snapshot) => decodeQuerySnapshot(snapshot, query)));
+      const hasNextPage = !query.limit && docs.length === PAGE_SIZE;
+      pageQuery = hasNextPage ? liteSdk.query(firstPageQuery, liteSdk.startAfter(docs.at(-1))) : null;
+    }
+  }
+
   return {
     /** Runs `update(transaction)` once. The caller decides whether to retry. */
     runTransaction(update) {
@@ -62,21 +77,12 @@ export function createDatabase({ firestore, liteFirestore }) {
       return decodeSnapshot(await awaitRequest(request, TRANSACTION_TIMEOUT_MS));
     },
 
-    /** A `query` without a limit is read in pages, so that no request outlasts the timeout on a weak signal. */
+    readPages,
+
     async getDocuments(query) {
-      const firstPageQuery = buildSdkQuery(liteSdk, liteFirestore, {
-        ...query,
-        limit: query.limit ?? PAGE_SIZE,
-      });
-      const snapshots = [];
-      let pageQuery = firstPageQuery;
-      while (pageQuery) {
-        const { docs } = await awaitRequest(liteSdk.getDocs(pageQuery), QUERY_TIMEOUT_MS);
-        snapshots.push(...docs);
-        const hasNextPage = !query.limit && docs.length === PAGE_SIZE;
-        pageQuery = hasNextPage ? liteSdk.query(firstPageQuery, liteSdk.startAfter(docs.at(-1))) : null;
-      }
-      return snapshots.map((snapshot) => decodeQuerySnapshot(snapshot, query));
+      const pages = [];
+      await readPages(query, (documents) => pages.push(documents));
+      return pages.flat();
     },
 
     /**

@@ -89,6 +89,7 @@ export const HORSE_SHEETS = [
   {
     name: 'Feed log',
     collection: 'feedLogs',
+    orderField: 'givenAt',
     columns: [
       defineColumn('Date', 'date'),
       ...RATION_COLUMNS,

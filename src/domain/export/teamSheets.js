@@ -22,6 +22,7 @@ export const TEAM_SHEETS = [
   {
     name: 'Tasks',
     collection: 'tasks',
+    orderField: 'dueAt',
     columns: [
       ['Due', (task, { timeZone }) => task.dueAt && toCalendarDate(task.dueAt, timeZone)],
       [
@@ -98,6 +99,7 @@ export const TEAM_SHEETS = [
   {
     name: 'Chat',
     collection: 'messages',
+    orderField: 'createdAt',
     columns: [
       ['Thread', (message, context) => getRecordTitle('horses', message.horseId, context) ?? 'Stable'],
       defineInstantColumn('Sent', 'createdAt'),

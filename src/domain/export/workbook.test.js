@@ -1,15 +1,16 @@
 import XLSX from '@e965/xlsx/dist/xlsx.mini.min.js';
 import * as factories from '../../../test/support/factories';
+import { exportWorkbook } from '../../../test/support/workbook';
 import { createRowParser, readTable, summariseRows } from '../horseImport';
 import { readSpreadsheet } from '../horseImport/sheets';
 import { COLLECTION_NAMES } from '../records/collections';
 import { getContent } from '../records/records';
-import { buildWorkbook, EXPORT_SHEETS } from './workbook';
+import { EXPORT_SHEETS } from './workbook';
 
 const { buildHorse, buildMember } = factories;
 
 async function exportSheet(sheetName, records) {
-  const bytes = await buildWorkbook(
+  const bytes = await exportWorkbook(
     { horses: [buildHorse()], members: [buildMember()], ...records },
     'Europe/Amsterdam',
   );
@@ -58,7 +59,7 @@ test('the horse sheet imports with equal values', async () => {
     }),
   ];
   const table = readTable(
-    readSpreadsheet({ name: 'export.xlsx', bytes: await buildWorkbook({ horses }, 'UTC') })[0].rows,
+    readSpreadsheet({ name: 'export.xlsx', bytes: await exportWorkbook({ horses }, 'UTC') })[0].rows,
   );
 
   const result = summariseRows(

@@ -8,6 +8,8 @@ import { checkRowCount } from './limits';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 20_000;
+// An export has far longer sheets of history. A list that reaches this row is over the import limit anyway.
+const MAX_SCANNED_ROW_COUNT = 10_000;
 
 function toRow(values, rowNumber) {
   const cells = values.map((value) =>
@@ -73,6 +75,7 @@ function readWorkbookSheets(bytes) {
   const workbook = XLSX.read(bytes, {
     type: 'array',
     dense: true,
+    sheetRows: MAX_SCANNED_ROW_COUNT,
     cellNF: true,
     cellFormula: false,
     cellHTML: false,

@@ -26,17 +26,17 @@ export function ExportScreen() {
   const dispatch = useDispatch();
   const stable = useSelector(selectStable);
   const isOnline = useSelector(selectIsOnline);
-  const [readSheetCount, setReadSheetCount] = useState(0);
+  const [finishedSheetCount, setFinishedSheetCount] = useState(0);
   const [startExport, isExporting] = useAsyncAction(() => {
-    setReadSheetCount(0);
-    return dispatch(exportRecords(setReadSheetCount));
+    setFinishedSheetCount(0);
+    return dispatch(exportRecords(setFinishedSheetCount));
   });
 
   const footer = (
     <ScreenFooter>
       <OfflineNotice action="Exporting" />
       {isExporting && (
-        <ProgressBar label="Collecting records" value={readSheetCount} total={EXPORT_SHEETS.length} />
+        <ProgressBar label="Collecting records" value={finishedSheetCount} total={EXPORT_SHEETS.length} />
       )}
       <Button
         title="Export to Excel"
@@ -74,7 +74,7 @@ export function ExportScreen() {
           <Card>
             <Row gap="sm" isWrapping>
               {EXPORT_SHEETS.map(({ name }, index) => (
-                <Badge key={name} label={name} tone={index < readSheetCount ? 'primary' : 'neutral'} />
+                <Badge key={name} label={name} tone={index < finishedSheetCount ? 'primary' : 'neutral'} />
               ))}
             </Row>
           </Card>

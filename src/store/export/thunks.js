@@ -1,42 +1,46 @@
-import { buildWorkbook, EXPORT_SHEETS, XLSX_MIME_TYPE } from '../../domain/export/workbook';
+import { groupByKey } from '../../domain/arrays';
+import { buildExportQuery } from '../../domain/export/queries';
+import { buildWorkbook } from '../../domain/export/workbook';
+import { XLSX_MIME_TYPE } from '../../domain/export/xlsxParts';
 import { applyChange } from '../../domain/records/changes';
-import { buildCollectionQuery } from '../../domain/records/queries';
 import { parseRecords } from '../../domain/records/records';
 import { toFileName } from '../../domain/text/format';
 import { toCalendarDate } from '../../domain/time/calendar';
 import { selectStableMutations } from '../mutations/selectors';
-import { selectStable } from '../session/selectors';
+import { selectStable, selectStableId } from '../session/selectors';
 
-function applyQueuedChanges(state, collection, records) {
-  const recordsById = new Map(records.map((record) => [record.id, record]));
+/** Returns the `readPages` that gives the server's records with this phone's queued changes. */
+function createPageReader(state, database) {
   const queuedChanges = selectStableMutations(state).flatMap(({ changes }) => changes);
-  for (const change of queuedChanges.filter((queuedChange) => queuedChange.collection === collection)) {
-    recordsById.set(change.id, applyChange(recordsById.get(change.id), change));
-  }
-  return [...recordsById.values()].filter(Boolean);
+
+  return async function readPages({ collection, orderField }, onPage) {
+    const unappliedChanges = groupByKey(
+      queuedChanges.filter((change) => change.collection === collection),
+      ({ id }) => id,
+    );
+
+    function applyQueuedChanges(id, record) {
+      const changes = unappliedChanges.get(id) ?? [];
+      unappliedChanges.delete(id);
+      return changes.reduce(applyChange, record);
+    }
+
+    const query = buildExportQuery({ stableId: selectStableId(state), collection, orderField });
+    await database.readPages(query, (documents) =>
+      onPage(parseRecords(collection, documents).map((record) => applyQueuedChanges(record.id, record))),
+    );
+    const queuedRecords = [...unappliedChanges.keys()].map((id) => applyQueuedChanges(id, undefined));
+    await onPage(queuedRecords.filter(Boolean));
+  };
 }
 
-/**
- * Reads all of the stable's records from the server, adds this phone's unsent edits, and shares them as an
- * xlsx file. `onProgress` receives the number of sheets read.
- */
+/** Shares all of the stable's records as an xlsx file. `onProgress` receives the number of finished sheets. */
 export function exportRecords(onProgress) {
   return async (_dispatch, getState, { database, documents }) => {
-    const state = getState();
-    const { id: stableId, name, timeZone } = selectStable(state);
-    const recordsByCollection = {};
-    for (const [index, { collection }] of EXPORT_SHEETS.entries()) {
-      const serverDocuments = await database.getDocuments(buildCollectionQuery({ stableId, collection }));
-      recordsByCollection[collection] = applyQueuedChanges(
-        state,
-        collection,
-        parseRecords(collection, serverDocuments),
-      );
-      onProgress(index + 1);
-    }
+    const { name, timeZone } = selectStable(getState());
     await documents.shareFile({
       fileName: toFileName(`${name} ${toCalendarDate(Date.now(), timeZone)}`, 'xlsx'),
-      bytes: await buildWorkbook(recordsByCollection, timeZone),
+      bytes: await buildWorkbook({ readPages: createPageReader(getState(), database), timeZone, onProgress }),
       mimeType: XLSX_MIME_TYPE,
     });
   };

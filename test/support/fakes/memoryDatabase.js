@@ -77,6 +77,8 @@ export function createMemoryDatabase(server) {
       return documents;
     },
 
+    readPages: async (query, onPage) => onPage(await database.getDocuments(query)),
+
     async runTransaction(update) {
       const reads = new Map();
       const writes = [];
