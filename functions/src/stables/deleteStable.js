@@ -7,6 +7,9 @@ import { requireMembership } from '../common/callable';
 import { deleteDocuments } from '../common/deleteDocuments';
 import { getReference, runTransaction } from '../common/documents';
 
+// The default of 500 takes minutes for a year of feed logs. The writer backs off if Firestore refuses.
+const DELETES_PER_SECOND = 5000;
+
 /** Deletes the invitations, and every membership except that of the manager `userId`. */
 function revokeTeamAccess(stableReference, userId) {
   return runTransaction(async (transaction) => {
@@ -25,9 +28,10 @@ export async function deleteStable({ stableId }, { userId, objectStorage }) {
 
   await revokeTeamAccess(stableReference, userId);
   await deleteDocuments(buildStableSlugsQuery({ stableId }));
+  const bulkWriter = firestore.bulkWriter({ throttling: { initialOpsPerSecond: DELETES_PER_SECOND } });
   const collections = await stableReference.listCollections();
   for (const collection of collections.filter(({ id }) => id !== 'members')) {
-    await firestore.recursiveDelete(collection);
+    await firestore.recursiveDelete(collection, bulkWriter);
   }
   await deleteDocuments(buildStableNotificationsQuery({ stableId }));
   await deleteDocuments(buildStableReadMarkersQuery({ stableId }));

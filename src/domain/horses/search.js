@@ -4,7 +4,8 @@ export const EMPTY_HORSE_FILTERS = { sex: null, status: null, tag: null };
 
 /** Precomputes what sorting, searching and filtering need from `horse`. */
 export function buildHorseEntry(horse) {
-  const sortKey = toSortKey(horse.name);
+  // The id keeps the keys of namesakes distinct.
+  const sortKey = `${toSortKey(horse.name)}\n${horse.id}`;
   return {
     horse,
     sortKey,

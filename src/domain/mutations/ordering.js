@@ -1,7 +1,6 @@
+import { memoizeByObject } from '../memoize';
 import { getIntendedRecord } from '../records/changes';
 import { COLLECTIONS } from '../records/collections';
-
-const recordIdsByMutation = new WeakMap();
 
 /** By convention a field whose name ends in "Id" or "Ids" refers to other records. */
 function listReferencedIds(change) {
@@ -15,15 +14,10 @@ function listWrittenIds(change) {
   return lockKey ? [change.id, lockKey] : [change.id];
 }
 
-function getRecordIds(mutation) {
-  if (!recordIdsByMutation.has(mutation)) {
-    recordIdsByMutation.set(mutation, {
-      writtenIds: mutation.changes.flatMap(listWrittenIds),
-      referencedIds: mutation.changes.flatMap(listReferencedIds),
-    });
-  }
-  return recordIdsByMutation.get(mutation);
-}
+const getRecordIds = memoizeByObject(({ changes }) => ({
+  writtenIds: changes.flatMap(listWrittenIds),
+  referencedIds: changes.flatMap(listReferencedIds),
+}));
 
 /**
  * Yields the `mutations` that wait for no earlier one. Two mutations keep their order when one writes

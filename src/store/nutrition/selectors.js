@@ -1,6 +1,7 @@
 // The plan and the round depend only on horses and plan items, so a tick recomputes neither.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByKey } from '../../domain/arrays';
+import { memoizeByObject } from '../../domain/memoize';
 import { groupBySlot, hasItemEnded, isItemActive } from '../../domain/nutrition/plan';
 import { listProducts } from '../../domain/nutrition/products';
 import { buildFeedings, getRoundSortKey, isFeedingComplete } from '../../domain/nutrition/round';
@@ -36,19 +37,17 @@ const getPlanRow = weakMapMemoize((horse, itemsById, date) => {
   return { id: horse.id, horse, itemsBySlot: groupBySlot(items), itemCount: items.length, searchText };
 });
 
+function indexIncompleteFeedings(feedings, logsById) {
+  const incompleteFeedings = feedings.filter((feeding) => !isFeedingComplete(feeding, logsById));
+  return Object.fromEntries(incompleteFeedings.map((feeding) => [feeding.slot, feeding]));
+}
+
 const getRoundRow = weakMapMemoize((horse, itemsById, date) => {
   const itemsBySlot = groupBySlot(listItems(itemsById, (item) => isItemActive(item, date)));
   const feedings = buildFeedings(horse, itemsBySlot, date);
-  return { id: horse.id, horse, itemsBySlot, feedings, sortKey: getRoundSortKey(horse) };
+  const getIncompleteBySlot = memoizeByObject((logsById) => indexIncompleteFeedings(feedings, logsById));
+  return { id: horse.id, horse, itemsBySlot, feedings, getIncompleteBySlot, sortKey: getRoundSortKey(horse) };
 });
-
-const getIncompleteFeedingsBySlot = weakMapMemoize((feedings, logsById) =>
-  Object.fromEntries(
-    feedings
-      .filter((feeding) => !isFeedingComplete(feeding, logsById))
-      .map((feeding) => [feeding.slot, feeding]),
-  ),
-);
 
 export const selectFeedItems = (state, horseId) => selectPartitionRecords(state, 'feedPlanItems', horseId);
 export const selectFeedItem = (state, itemId, horseId) =>
@@ -87,7 +86,7 @@ export const selectFeedings = createSelector([selectFeedRound, selectSlot], (rou
 
 // One pass over the horses serves all four slots.
 const selectIncompleteRound = createSelector([selectFeedRound, selectLogGetter], (round, getLogs) =>
-  round.map(({ id, feedings }) => getIncompleteFeedingsBySlot(feedings, getLogs(id))),
+  round.map((row) => row.getIncompleteBySlot(getLogs(row.id))),
 );
 
 /** Takes `(state, date, slot)` and returns the feedings in which an item has not been given. */

@@ -54,7 +54,7 @@ const listLiveRecords = weakMapMemoize((partition) => {
 });
 
 const flattenPartitions = weakMapMemoize((partitions) =>
-  partitions.flatMap((partition) => listLiveRecords(partition)),
+  [].concat(...partitions.map((partition) => listLiveRecords(partition))),
 );
 
 function selectConfirmedPartitions(state, collection) {

@@ -51,14 +51,24 @@ export function HorseFilterChips(filterProps) {
   );
 }
 
-export function HorseFilterSheet({ isVisible, onClose, ...filterProps }) {
+function FilterGroups(filterProps) {
   const tags = useSelector(selectHorseTags);
-  const matchCount = filterHorseEntries(filterProps.entries, filterProps.filters).length;
   const groups = [
     { name: 'sex', title: 'Sex', options: SEX_OPTIONS },
     { name: 'status', title: 'Status', options: toOptions(HORSE_STATUS_LABELS) },
     { name: 'tag', title: 'Tag', options: tags.map((tag) => ({ value: tag, label: tag })) },
   ].filter(({ options }) => options.length > 0);
+  return groups.map(({ name, title, options }) => (
+    <Section key={name} title={title}>
+      <Row isWrapping style={styles.chips}>
+        <OptionChips name={name} options={options} {...filterProps} />
+      </Row>
+    </Section>
+  ));
+}
+
+export function HorseFilterSheet({ isVisible, onClose, ...filterProps }) {
+  const matchCount = filterHorseEntries(filterProps.entries, filterProps.filters).length;
 
   const footer = (
     <>
@@ -69,13 +79,7 @@ export function HorseFilterSheet({ isVisible, onClose, ...filterProps }) {
 
   return (
     <Sheet isVisible={isVisible} title="Filter horses" footer={footer} onClose={onClose}>
-      {groups.map(({ name, title, options }) => (
-        <Section key={name} title={title}>
-          <Row isWrapping style={styles.chips}>
-            <OptionChips name={name} options={options} {...filterProps} />
-          </Row>
-        </Section>
-      ))}
+      <FilterGroups {...filterProps} />
     </Sheet>
   );
 }
