@@ -56,6 +56,7 @@ export async function startBackend({ addCleanup, host = LOOPBACK_HOST, onMail, o
   requireExecutable(['java'], 'Install Java 17 or later.');
   requireExecutable(['firebase'], 'Install it with: npm install --global firebase-tools@14');
 
+  mkdirSync('dev/.build', { recursive: true });
   addCleanup(await watchFunctionsBundle());
   addCleanup(await startMailSink({ port: ports.smtp, onMail }));
   addCleanup(
