@@ -1,12 +1,36 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween, getYear, toCalendarDate, toClockTime } from './calendar';
 
 const LABEL_BY_DAY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
-/** Formats a calendar `date` with a date-fns `pattern`. The default gives "14 April 2015". */
+/** Formats a calendar `date` with a `pattern` of space-separated tokens. The default gives "14 April 2015". */
 export function formatDate(date, pattern = 'd MMMM yyyy') {
-  return format(parseISO(date), pattern);
+  const utcDate = new Date(date);
+  const monthName = MONTH_NAMES[utcDate.getUTCMonth()];
+  const weekdayName = WEEKDAY_NAMES[utcDate.getUTCDay()];
+  const textByToken = {
+    d: utcDate.getUTCDate(),
+    MMM: monthName.slice(0, 3),
+    MMMM: monthName,
+    EEE: weekdayName.slice(0, 3),
+    EEEE: weekdayName,
+    yyyy: utcDate.getUTCFullYear(),
+  };
+  return pattern.replace(/\w+/g, (token) => textByToken[token]);
 }
 
 /** Returns "6 Jan", with the year when it differs from that of `today`. */
