@@ -25,10 +25,8 @@ export async function readCache(valueStorage, { userId, stableId }) {
 }
 
 function listChangedKeys(previous, next) {
-  const nextKeys = Object.keys(next);
-  const changedKeys = nextKeys.filter((key) => next[key] !== previous[key]);
-  // Keys keep their order, so comparing positions avoids most lookups.
-  const removedKeys = Object.keys(previous).filter((key, index) => key !== nextKeys[index] && !(key in next));
+  const changedKeys = Object.keys(next).filter((key) => next[key] !== previous[key]);
+  const removedKeys = Object.keys(previous).filter((key) => next[key] === undefined);
   return [...changedKeys, ...removedKeys];
 }
 

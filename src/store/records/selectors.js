@@ -90,10 +90,9 @@ export function selectRecordsByPartition(state, collection) {
   return listRecordsOfPartitions(selectPartitions(state, collection));
 }
 
-const createPartitionGetter = weakMapMemoize((partitions, changesByPartition) =>
-  changesByPartition.size === 0
-    ? (partitionKey) => partitions[partitionKey] ?? EMPTY_MAP
-    : (partitionKey) => overlayPartition(partitions, changesByPartition, partitionKey),
+const createPartitionGetter = weakMapMemoize(
+  (partitions, changesByPartition) => (partitionKey) =>
+    overlayPartition(partitions, changesByPartition, partitionKey),
 );
 
 /** Returns `getPartition(partitionKey)`, which gives records and tombstones by id. It changes with `collection`. */
