@@ -173,7 +173,7 @@ service cloud.firestore {
         return request.auth != null && hasRole(['owner', 'member']);
       }
 
-      function isManager() {
+      function isStableOwner() {
         return request.auth != null && hasRole(['owner']);
       }
 
@@ -200,7 +200,7 @@ service cloud.firestore {
       }
 
       allow get: if isMember();
-      allow update: if isManager()
+      allow update: if isStableOwner()
         && getChangedFields().hasOnly(['name', 'timeZone'])
         && isText(getIncoming().name, 60)
         && getIncoming().timeZone.matches('[A-Za-z0-9_+/-]{1,64}');
@@ -215,7 +215,7 @@ service cloud.firestore {
       }
 
       match /invitations/{invitationId} {
-        allow read: if isManager();
+        allow read: if isStableOwner();
       }
 
       match /horses/{horseId} {
@@ -255,7 +255,7 @@ service cloud.firestore {
         allow create, update: if isStaff()
           && (isRecordCreate() || (isRecordUpdate() && !isSexChangeDuringCycle()))
           && isValidHorse(getIncoming());
-        allow update: if isRecordDelete(['name']) && isManager();
+        allow update: if isRecordDelete(['name']) && isStableOwner();
       }
 
       match /tackItems/{tackItemId} {
@@ -292,7 +292,7 @@ service cloud.firestore {
       match /media/{mediaId} {
         function canAddToScope(media) {
           return canAddToChannel(media.scope, media.horseId)
-            || (media.scope.matches('listing:[A-Za-z0-9_-]{1,128}') && media.horseId == null && isManager());
+            || (media.scope.matches('listing:[A-Za-z0-9_-]{1,128}') && media.horseId == null && isStableOwner());
         }
 
         function isValidMedia(media) {
@@ -368,16 +368,16 @@ service cloud.firestore {
             && !getChangedFields().hasAny(['horseId', 'status', 'publicSlug', 'publicUrl', 'publishedAt']);
         }
 
-        allow read: if isManager();
-        allow create, update: if isManager()
+        allow read: if isStableOwner();
+        allow create, update: if isStableOwner()
           && (isNewDraft(getIncoming()) || keepsServerFields())
           && isValidListing(getIncoming());
-        allow update: if isRecordDelete(['horseId']) && resource.data.status != 'published' && isManager();
+        allow update: if isRecordDelete(['horseId']) && resource.data.status != 'published' && isStableOwner();
       }
 
       match /enquiries/{enquiryId} {
-        allow read: if isManager();
-        allow update: if isManager()
+        allow read: if isStableOwner();
+        allow update: if isStableOwner()
           && (isRecordDelete(['listingId']) || (isRecordUpdate() && changesOnly(['read']) && getIncoming().read is bool));
       }
 
@@ -393,8 +393,8 @@ service cloud.firestore {
             && isList(contact.horseIds, 2000);
         }
 
-        allow read: if isManager() || (isStaff() && resource.data.type in ['serviceProvider', 'supplier', 'team']);
-        allow create, update: if isManager()
+        allow read: if isStableOwner() || (isStaff() && resource.data.type in ['serviceProvider', 'supplier', 'team']);
+        allow create, update: if isStableOwner()
           && (isRecordDelete(['type']) || (isRecordSave([]) && isValidContact(getIncoming())));
       }
 
@@ -436,7 +436,7 @@ service cloud.firestore {
         }
 
         function isTaskOwner() {
-          return resource.data.assigneeId in [null, request.auth.uid] ? isStaff() : isManager();
+          return resource.data.assigneeId in [null, request.auth.uid] ? isStaff() : isStableOwner();
         }
 
         function isTaskCreator() {
@@ -459,7 +459,7 @@ service cloud.firestore {
             && (!changedFields.hasAny(['completedAt', 'completedBy']) || isOwnCompletion(getIncoming()));
         }
 
-        function isUntouchedCopy(task, parent) {
+        function isUnmodifiedCopy(task, parent) {
           return parent.nextTaskId == taskId
             && task.status == 'todo'
             && task.dueAt > parent.dueAt
@@ -471,14 +471,14 @@ service cloud.firestore {
           let parent = getRecordAfter('tasks', task.parentTaskId);
           return getRecord('tasks', task.parentTaskId).status != 'done'
             && parent.status == 'done'
-            && isUntouchedCopy(task, parent);
+            && isUnmodifiedCopy(task, parent);
         }
 
         function isNextOfReopenedParent(task) {
           let parent = getRecord('tasks', task.parentTaskId);
           return parent.status == 'done'
             && getRecordAfter('tasks', task.parentTaskId).status != 'done'
-            && isUntouchedCopy(task, parent);
+            && isUnmodifiedCopy(task, parent);
         }
 
         function isTaskCreate(task) {
@@ -540,12 +540,12 @@ service cloud.firestore {
         }
 
         // A delete cannot change `givenBy`, so this also holds for the stored log.
-        function isGiver() {
+        function isLogAuthor() {
           return isUser(getIncoming().givenBy) && isStaff();
         }
 
         allow read: if isStaff() || isSharedHorse(resource.data.horseId);
-        allow create, update: if isGiver()
+        allow create, update: if isLogAuthor()
           && (isRecordDelete(['horseId', 'feedPlanItemId', 'date', 'givenBy'])
             || (isRecordCreate() && isValidLog(getIncoming())));
       }

@@ -16,7 +16,7 @@ const MAIN_STATE_VARIANTS = [
 ];
 
 async function openScene({ browser, demo, scene }) {
-  const { getAccount = ({ accounts }) => accounts.manager, isFirstLoad } = scene;
+  const { getAccount = ({ accounts }) => accounts.owner, isFirstLoad } = scene;
   const account = await getAccount(demo);
   const storageState = account ? await getStorageState(browser, account) : undefined;
   return isFirstLoad

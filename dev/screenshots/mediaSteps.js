@@ -1,4 +1,4 @@
-import { drawHorsePicture } from '../seed/photos';
+import { renderHorseImage } from '../seed/photos';
 
 /** Answers the open "Add a photo" menu with a drawn picture. `picture` is `{ colour, poseIndex }`. */
 export async function pickPhoto(app, picture) {
@@ -9,6 +9,6 @@ export async function pickPhoto(app, picture) {
   await fileChooser.setFiles({
     name: 'horse.png',
     mimeType: 'image/png',
-    buffer: await drawHorsePicture(picture),
+    buffer: await renderHorseImage(picture),
   });
 }

@@ -7,21 +7,21 @@ import { seedRecords, writeDocument } from './emulatorAdmin';
 import { seedPhoto } from './photos';
 
 /** Returns each message as its horse id, author, age in minutes, text and photo. */
-function listMessageRows({ manager, rider, stableHand, vet }, mediaId) {
+function listMessageRows({ owner, rider, stableHand, vet }, mediaId) {
   return [
-    [null, manager, 1510, 'Hay arrives at ten tomorrow. Please keep the yard gate clear.'],
+    [null, owner, 1510, 'Hay arrives at ten tomorrow. Please keep the yard gate clear.'],
     [null, stableHand, 1495, 'I’ll move the trailer tonight.'],
     [null, rider, 95, 'Times for Saturday are up: https://vale-rc.example/times'],
-    [null, rider, 94, `${encodeMention(manager.id)} can we take the big lorry? Casimir is on at 09:10.`],
+    [null, rider, 94, `${encodeMention(owner.id)} can we take the big lorry? Casimir is on at 09:10.`],
     [null, stableHand, 18, 'Trough in the top field was frozen. Broken and refilled.'],
     ['bella', stableHand, 52, `Left fore is much cooler this morning ${encodeMention(vet.id)}`, mediaId],
     ['bella', vet, 29, 'Good. Keep hosing until Friday and I’ll trot her up then.'],
-    ['bella', manager, 10, 'Will do. I’ve put it on the board.'],
+    ['bella', owner, 10, 'Will do. I’ve put it on the board.'],
     [
       'gatsby',
       stableHand,
       140,
-      `Lost his right hind shoe in the field. ${encodeMention(manager.id)} shall I ring Piet?`,
+      `Lost his right hind shoe in the field. ${encodeMention(owner.id)} shall I ring Piet?`,
     ],
     ['casimir', rider, 1620, 'Much softer on the left rein today, and clean changes both ways.'],
     ['ember', vet, 4400, 'Her flu booster is due this week. I’ll bring it with me.'],
@@ -62,6 +62,6 @@ export async function seedChat({ stableId, accounts }) {
   for (const channel of new Set(messages.map((message) => message.channel))) {
     // The trigger does the same, but can lag behind the end of the seed.
     await updateChannel({ stableId, channel });
-    await seedReadMarker({ userId: accounts.manager.id, stableId, channel });
+    await seedReadMarker({ userId: accounts.owner.id, stableId, channel });
   }
 }

@@ -16,12 +16,12 @@ const TIME_ZONE = 'Europe/London';
  * Returns `{ stableId, timeZone, today, emailDomain, accounts, salesPageUrl }`.
  */
 export async function seedDemoStable({ emailDomain }) {
-  const { stableId, manager } = await seedStable({
+  const { stableId, owner } = await seedStable({
     timeZone: TIME_ZONE,
-    managerEmail: `anna@${emailDomain}`,
+    ownerEmail: `anna@${emailDomain}`,
   });
   const accounts = {
-    manager,
+    owner,
     rider: await seedMember(stableId, { displayName: 'Tove Strand', email: `tove@${emailDomain}` }),
     stableHand: await seedMember(stableId, { displayName: 'Tom Mercer', email: `tom@${emailDomain}` }),
     vet: await seedMember(stableId, {

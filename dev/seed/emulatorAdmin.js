@@ -65,14 +65,14 @@ export async function seedMember(
   return account;
 }
 
-/** Creates a stable and the account of its manager. Returns `{ stableId, manager }`. */
-export async function seedStable({ name = 'Hilltop', timeZone = 'Europe/London', managerEmail } = {}) {
+/** Creates a stable and the account of its owner. Returns `{ stableId, owner }`. */
+export async function seedStable({ name = 'Hilltop', timeZone = 'Europe/London', ownerEmail } = {}) {
   const stableId = getFirestore().collection('stables').doc().id;
-  const manager = await seedMember(stableId, {
+  const owner = await seedMember(stableId, {
     role: 'owner',
     displayName: 'Anna Keller',
-    email: managerEmail,
+    email: ownerEmail,
   });
-  await writeDocument(`stables/${stableId}`, { name, timeZone, ownerId: manager.id, createdAt: Date.now() });
-  return { stableId, manager };
+  await writeDocument(`stables/${stableId}`, { name, timeZone, ownerId: owner.id, createdAt: Date.now() });
+  return { stableId, owner };
 }

@@ -37,7 +37,7 @@ const NOTE_ROWS = [
     'Some heat in the left fore when she came in. Sound in walk.',
     { mediaId: 'bella-note' },
   ],
-  ['bella', 'manager', 26, '11:40', 'Teeth done, no sharp edges. Due again in a year.'],
+  ['bella', 'owner', 26, '11:40', 'Teeth done, no sharp edges. Due again in a year.'],
   [
     'casimir',
     'rider',
@@ -45,14 +45,7 @@ const NOTE_ROWS = [
     '10:15',
     'Jumped a 1.20 m course from a steady canter. Much straighter off the left rein.',
   ],
-  [
-    'casimir',
-    'manager',
-    9,
-    '17:30',
-    'Keep him clean and plaited for viewings on Saturdays.',
-    { pinned: true },
-  ],
+  ['casimir', 'owner', 9, '17:30', 'Keep him clean and plaited for viewings on Saturdays.', { pinned: true }],
   ['ember', 'rider', 5, '14:00', 'First hack alone. Looked at the tractor, then walked on.'],
   [
     'finnegan',

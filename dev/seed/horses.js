@@ -101,8 +101,8 @@ function buildHorseFields(
 }
 
 function seedHorsePhotos({ stableId, accounts }, { id: horseId, colour, photoIds }) {
-  const owner = { stableId, scope: getHorseScope(horseId), authorId: accounts.manager.id };
-  return Promise.all(photoIds.map((id, poseIndex) => seedPhoto({ ...owner, id, colour, poseIndex })));
+  const uploadTarget = { stableId, scope: getHorseScope(horseId), authorId: accounts.owner.id };
+  return Promise.all(photoIds.map((id, poseIndex) => seedPhoto({ ...uploadTarget, id, colour, poseIndex })));
 }
 
 export async function seedHorses(demo) {

@@ -9,7 +9,7 @@ import { createFakeObjectStorage } from '../functions/objectStorage';
 import { createRandomId } from './buildRecord';
 import { seedRecords } from './emulatorAdmin';
 
-const PICTURE_SIZE = { width: 1200, height: 900 };
+const IMAGE_SIZE = { width: 1200, height: 900 };
 
 const PALETTE_BY_COLOUR = {
   Bay: { coatColor: '#6E3B20', legColor: '#1F1713', maneColor: '#1F1713', skyColor: '#F3E6C4' },
@@ -30,14 +30,10 @@ const POSES = [
 ];
 
 /** Returns a PNG of the horse scene in the coat `colour`. */
-export function drawHorsePicture({ colour = 'Bay', poseIndex = 0 } = {}) {
+export function renderHorseImage({ colour = 'Bay', poseIndex = 0 } = {}) {
   const { viewBox, isMirrored } = POSES[poseIndex];
   const svg = buildHorseSceneSvg({ ...PALETTE_BY_COLOUR[colour], viewBox });
-  return sharp(Buffer.from(svg))
-    .resize(PICTURE_SIZE)
-    .flop(isMirrored)
-    .png({ compressionLevel: 0 })
-    .toBuffer();
+  return sharp(Buffer.from(svg)).resize(IMAGE_SIZE).flop(isMirrored).png({ compressionLevel: 0 }).toBuffer();
 }
 
 /** Encodes `image`, a Buffer or a path, as the app would. Resolves to `{ bytes, mimeType, byteCount }`. */
@@ -52,9 +48,9 @@ async function encodePhoto(image, variant) {
   return encodeVariant({ variant, sourceSize: await sharp(image).metadata(), encodeJpeg });
 }
 
-/** Stores a file on the media server for `owner`, which is `{ stableId, scope, authorId }`. Returns its remote id. */
-export async function seedFile(owner, { bytes, mimeType }) {
-  const remoteId = buildRemoteId({ ...owner, randomId: createRandomId() });
+/** Stores a file on the media server for `uploadTarget`, which is `{ stableId, scope, authorId }`. Returns its remote id. */
+export async function seedFile(uploadTarget, { bytes, mimeType }) {
+  const remoteId = buildRemoteId({ ...uploadTarget, randomId: createRandomId() });
   const url = await createFakeObjectStorage().createUploadUrl(remoteId, {
     mimeType,
     byteCount: bytes.length,
@@ -65,15 +61,15 @@ export async function seedFile(owner, { bytes, mimeType }) {
 
 /** `image` becomes the thumbnail. Returns the media id. */
 async function seedMedia({ stableId, scope, authorId, image, displayFile, ...fields }) {
-  const owner = { stableId, scope, authorId };
+  const uploadTarget = { stableId, scope, authorId };
   const { width, height } = await sharp(image).metadata();
   const [media] = await seedRecords(stableId, 'media', [
     {
       ...fields,
-      ...owner,
+      ...uploadTarget,
       horseId: parseScope(scope).horseId,
-      remoteId: await seedFile(owner, displayFile),
-      thumbnailRemoteId: await seedFile(owner, await encodePhoto(image, 'thumbnail')),
+      remoteId: await seedFile(uploadTarget, displayFile),
+      thumbnailRemoteId: await seedFile(uploadTarget, await encodePhoto(image, 'thumbnail')),
       width,
       height,
       uploadState: 'uploaded',
@@ -85,7 +81,7 @@ async function seedMedia({ stableId, scope, authorId, image, displayFile, ...fie
 
 /** Seeds an uploaded photo of `image`, or else of the horse scene. `fields` is `{ id?, stableId, scope, authorId }`. */
 export async function seedPhoto({ image, colour, poseIndex, ...fields }) {
-  const source = image ?? (await drawHorsePicture({ colour, poseIndex }));
+  const source = image ?? (await renderHorseImage({ colour, poseIndex }));
   return seedMedia({
     ...fields,
     kind: 'photo',
@@ -104,7 +100,7 @@ export async function seedVideo({ bytes, ...fields }) {
     ...fields,
     kind: 'video',
     durationSec: 4,
-    image: await drawHorsePicture({ colour: 'Grey' }),
+    image: await renderHorseImage({ colour: 'Grey' }),
     displayFile,
   });
 }

@@ -47,7 +47,7 @@ export async function seedSales({ stableId, accounts }) {
   const videoId = await seedVideo({
     stableId,
     scope: getListingScope('casimir-sale'),
-    authorId: accounts.manager.id,
+    authorId: accounts.owner.id,
   });
   const { publicUrl } = await seedPublicListing(stableId, {
     id: 'casimir-sale',

@@ -11,9 +11,9 @@ const DONE = { status: 'done' };
 
 // Title, category, horses, assignee's account, days from today, time, other fields.
 const TASK_ROWS = [
-  ['Cold hose left fore', 'care', ['bella'], 'manager', -1, '17:00', DAILY],
+  ['Cold hose left fore', 'care', ['bella'], 'owner', -1, '17:00', DAILY],
   ['Muck out barn A', 'care', BARN_A.slice(1), 'stableHand', 0, '08:00', DAILY],
-  ['Flatwork, 40 min', 'training', ['casimir'], 'manager', 0, '09:30'],
+  ['Flatwork, 40 min', 'training', ['casimir'], 'owner', 0, '09:30'],
   [
     'Flu booster',
     'vet',
@@ -35,7 +35,7 @@ const TASK_ROWS = [
     'Turn out the mares',
     'care',
     ['duchess', 'hazel', 'isolde', 'juniper'],
-    'manager',
+    'owner',
     0,
     '07:00',
     { ...DAILY, ...DONE },
@@ -65,7 +65,7 @@ const TASK_ROWS = [
     'Hack',
     'training',
     ['casimir'],
-    'manager',
+    'owner',
     -3,
     '09:00',
     { ...DONE, notes: 'An hour on the lanes. Good in traffic.' },
@@ -92,7 +92,7 @@ function buildTask([title, category, horseIds, accountName, dayOffset, dueTime, 
     horseIds,
     assigneeId,
     sortIndex: dueFields.dueAt,
-    createdBy: demo.accounts.manager.id,
+    createdBy: demo.accounts.owner.id,
     ...dueFields,
     ...fields,
     ...(fields?.status === 'done' && { completedAt, completedBy: assigneeId }),

@@ -1,10 +1,10 @@
-import { locateInvitation } from '../../functions/src/team/invitations';
+import { getInvitationLocation } from '../../functions/src/team/invitations';
 import { DAY_MS } from '../../src/domain/time/calendar';
 import { seedRecords } from './emulatorAdmin';
 
 /** Writes the invitation of `email` from the user `invitedBy`. `fields` replace its defaults. */
 export function seedInvitation({ stableId, email, invitedBy, ...fields }) {
-  const { id } = locateInvitation({ stableId, email });
+  const { id } = getInvitationLocation({ stableId, email });
   const invitation = {
     id,
     inviteEmail: email,
@@ -17,5 +17,5 @@ export function seedInvitation({ stableId, email, invitedBy, ...fields }) {
 
 /** The fake Apple and Google buttons sign in with this address, and so lead to Accept Invite. */
 export function seedTeam({ stableId, emailDomain, accounts }) {
-  return seedInvitation({ stableId, email: `sam@${emailDomain}`, invitedBy: accounts.manager.id });
+  return seedInvitation({ stableId, email: `sam@${emailDomain}`, invitedBy: accounts.owner.id });
 }

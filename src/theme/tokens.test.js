@@ -4,7 +4,7 @@ const MIN_CONTRAST_RATIO = 4.5;
 const TONES = ['primary', 'accent', 'info', 'breeding', 'danger'];
 const COLOR_PAIRS = [
   ...['text', 'textMuted', ...TONES].flatMap((text) =>
-    ['background', 'surface', 'surfaceMuted'].map((ground) => [text, ground]),
+    ['background', 'surface', 'surfaceMuted'].map((background) => [text, background]),
   ),
   ...TONES.map((tone) => [tone, `${tone}Muted`]),
   ['onPrimary', 'primary'],

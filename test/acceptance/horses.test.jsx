@@ -6,8 +6,8 @@ import { buildHorse, buildNote } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
 
 test('check 2: a new mare appears in the list, with her sire and dam in Pedigree', async () => {
-  const { stableId, manager } = await seedStable();
-  await openEmulatorApp(manager);
+  const { stableId, owner } = await seedStable();
+  await openEmulatorApp(owner);
 
   await openTab('Horses');
   await pressControl('Add a horse');
@@ -28,9 +28,9 @@ test('check 2: a new mare appears in the list, with her sire and dam in Pedigree
 });
 
 test('check 3: changing a breeding-only mare to a gelding resets the tag', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [buildHorse()]);
-  await openEmulatorApp(manager);
+  await openEmulatorApp(owner);
   await openHorse('Bella');
   await pressControl('Edit horse');
   await pressControl('Breeding only', 'switch');
@@ -52,19 +52,19 @@ test('check 3: changing a breeding-only mare to a gelding resets the tag', async
 });
 
 test('check 4: the older of two notes shows first on Overview and in Notes once it is pinned', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [buildHorse()]);
   await seedRecords(stableId, 'notes', [
     buildNote({
       id: 'older',
-      authorId: manager.id,
+      authorId: owner.id,
       text: 'Older note',
       createdAt: Date.parse('2025-03-01T09:00Z'),
     }),
-    buildNote({ authorId: manager.id, text: 'Newer note', createdAt: Date.parse('2025-03-02T09:00Z') }),
+    buildNote({ authorId: owner.id, text: 'Newer note', createdAt: Date.parse('2025-03-02T09:00Z') }),
   ]);
   const listNoteTexts = () => screen.getAllByText(/^(Older|Newer) note$/).map(({ props }) => props.children);
-  await openEmulatorApp(manager);
+  await openEmulatorApp(owner);
   await openHorse('Bella', 'Notes');
 
   await pressControl('Options for the note of 1 Mar 2025 09:00');

@@ -9,12 +9,12 @@ import { buildHorse, buildSaleListing } from '../support/factories';
 import { fetchText, seedSale } from '../support/sales';
 
 test('check 9: a draft is published once it has a photo, and its page loads without sign-in', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [buildHorse()]);
   await seedRecords(stableId, 'saleListings', [buildSaleListing({ price: 4_800_000 })]);
   const device = await createEmulatorDevice();
   device.services.mediaStore = createFakeMediaStore(device.services);
-  await signInThroughScreens(device, manager);
+  await signInThroughScreens(device, owner);
   await openHorse('Bella', 'Sale');
   expect(await screen.findByLabelText('An uploaded photo: Missing')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
@@ -33,8 +33,8 @@ test('check 9: a draft is published once it has a photo, and its page loads with
 });
 
 test('check 10: a visitor’s enquiry appears unread in Sales', async () => {
-  const { url, manager } = await seedSale();
-  await openEmulatorApp(manager);
+  const { url, owner } = await seedSale();
+  await openEmulatorApp(owner);
   await pressControl('Sales');
 
   await submitEnquiryForm(await openAsBuyer(url));

@@ -23,9 +23,9 @@ test('check 1: a new account creates a stable and sees the empty Horses list', a
 });
 
 test('check 12: an offline edit shows as queued and syncs after reconnecting', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [buildHorse()]);
-  const device = await openEmulatorApp(manager);
+  const device = await openEmulatorApp(owner);
   await openHorse('Bella');
 
   await device.setOnline(false);

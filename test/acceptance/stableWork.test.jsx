@@ -10,10 +10,10 @@ import { waitUntil } from '../support/waitUntil';
 
 /** Opens the app on a stable with the mares Bella and Hazel and one `record` of `collection`. */
 async function openStable(collection, record) {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [buildHorse(), buildHorse({ id: 'hazel', name: 'Hazel' })]);
   await seedRecords(stableId, collection, [record]);
-  await openEmulatorApp(manager);
+  await openEmulatorApp(owner);
   return stableId;
 }
 
@@ -72,7 +72,7 @@ test('check 7: a cycle from an embryo is an open transfer, and the embryo is tra
   });
 });
 
-test('check 8: a second cycle for that mare is refused with a message', async () => {
+test('check 8: a second cycle for that mare is rejected with a message', async () => {
   const stableId = await transferEmbryoToHazel();
   await pressControl('Back');
   await pressControl('Back');

@@ -5,10 +5,10 @@ import { seedMember, seedRecords, seedStable } from '../support/emulatorData';
 import { buildHorse } from '../support/factories';
 
 test('check 11: a vet who is shared one horse signs in and sees only that horse', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   const vet = await seedMember(stableId, { displayName: 'Dr Okafor', role: 'limited' });
   await seedRecords(stableId, 'horses', [buildHorse(), buildHorse({ id: 'casimir', name: 'Casimir' })]);
-  await openEmulatorApp(manager);
+  await openEmulatorApp(owner);
   await pressControl('Team');
   await pressControl('Dr Okafor');
   await pressControl('Change role or horses');

@@ -16,10 +16,10 @@ let sale;
 /** Returns an image that compresses about as badly as a photo of grass and trees. */
 async function drawDetailedImage() {
   const noise = { type: 'gaussian', mean: 128, sigma: 20 };
-  const grain = await sharp({ create: { width: 300, height: 200, channels: 3, noise } })
+  const noiseImage = await sharp({ create: { width: 300, height: 200, channels: 3, noise } })
     .png()
     .toBuffer();
-  return sharp(grain).resize(2000).jpeg().toBuffer();
+  return sharp(noiseImage).resize(2000).jpeg().toBuffer();
 }
 
 beforeAll(async () => {
@@ -39,8 +39,8 @@ beforeAll(async () => {
       contactPhone: '+44 1632 960123',
     },
   });
-  await Promise.all(['second', 'third'].map((id) => seedPhoto({ ...sale.mediaOwner, id, image })));
-  await seedVideo({ ...sale.mediaOwner, id: 'video' });
+  await Promise.all(['second', 'third'].map((id) => seedPhoto({ ...sale.uploadTarget, id, image })));
+  await seedVideo({ ...sale.uploadTarget, id: 'video' });
 });
 
 afterAll(() => browser.close());
@@ -183,8 +183,8 @@ test('the first view is at most 300 KB', async () => {
 
 test('the first view of a long gallery loads only the thumbnails near the screen', async () => {
   const photoIds = Array.from({ length: 20 }, (_, index) => `photo${index}`);
-  const { url, mediaOwner } = await seedSale({ listingFields: { mediaIds: photoIds } });
-  await Promise.all(photoIds.map((id) => seedPhoto({ ...mediaOwner, id })));
+  const { url, uploadTarget } = await seedSale({ listingFields: { mediaIds: photoIds } });
+  await Promise.all(photoIds.map((id) => seedPhoto({ ...uploadTarget, id })));
 
   const { responses } = await openPage(url);
 

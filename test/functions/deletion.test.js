@@ -16,11 +16,11 @@ import { callAs, listNotifications, seedNotification } from '../support/emulator
 import { buildContact, buildHorse, buildMessage } from '../support/factories';
 
 let stableId;
-let manager;
+let owner;
 let member;
 
 beforeEach(async () => {
-  ({ stableId, manager } = await seedStable());
+  ({ stableId, owner } = await seedStable());
   member = await seedMember(stableId);
 });
 
@@ -29,9 +29,9 @@ async function readDocumentTree(path) {
   return { document: await readDocument(path), collectionNames: collections.map(({ id }) => id) };
 }
 
-async function seedPhotoUrl(ownerStableId) {
-  const owner = { stableId: ownerStableId, scope: 'stable', authorId: manager.id };
-  const remoteId = await seedFile(owner, { bytes: Buffer.from('photo'), mimeType: 'image/jpeg' });
+async function seedPhotoUrl(photoStableId) {
+  const uploadTarget = { stableId: photoStableId, scope: 'stable', authorId: owner.id };
+  const remoteId = await seedFile(uploadTarget, { bytes: Buffer.from('photo'), mimeType: 'image/jpeg' });
   return createFakeObjectStorage().createDownloadUrl(remoteId);
 }
 
@@ -63,18 +63,18 @@ describe('deleteAccount', () => {
   });
 
   test('deletes the notifications that name the user', async () => {
-    await seedNotification(manager.id, { stableId, actorId: member.id });
+    await seedNotification(owner.id, { stableId, actorId: member.id });
 
     await callAs(member, 'deleteAccount');
 
-    expect(await listNotifications(manager.id)).toEqual([]);
+    expect(await listNotifications(owner.id)).toEqual([]);
   });
 
-  test('refuses the owner of a stable', async () => {
-    await expect(callAs(manager, 'deleteAccount')).rejects.toThrow('Transfer or delete Hilltop first.');
+  test('rejects the owner of a stable', async () => {
+    await expect(callAs(owner, 'deleteAccount')).rejects.toThrow('Transfer or delete Hilltop first.');
   });
 
-  test('refuses a sign-in that is older than five minutes', async () => {
+  test('rejects a sign-in that is older than five minutes', async () => {
     const token = { auth_time: Date.now() / 1000 - 301 };
 
     await expect(deleteAccount({}, { userId: member.id, token })).rejects.toThrow(
@@ -89,7 +89,7 @@ describe('deleteStable', () => {
     await seedRecords(stableId, 'contacts', [buildContact()]);
     await seedRecords(stableId, 'messages', [buildMessage()]);
 
-    await callAs(manager, 'deleteStable', { stableId });
+    await callAs(owner, 'deleteStable', { stableId });
 
     expect(await readDocumentTree(`stables/${stableId}`)).toEqual({ document: null, collectionNames: [] });
   });
@@ -97,7 +97,7 @@ describe('deleteStable', () => {
   test('deletes its media and not that of another stable', async () => {
     const urls = [await seedPhotoUrl(stableId), await seedPhotoUrl(`${stableId}2`)];
 
-    await callAs(manager, 'deleteStable', { stableId });
+    await callAs(owner, 'deleteStable', { stableId });
 
     const responses = await Promise.all(urls.map((url) => fetch(url)));
     expect(responses.map(({ status }) => status)).toEqual([404, 200]);
@@ -106,7 +106,7 @@ describe('deleteStable', () => {
   test('deletes its public slugs', async () => {
     await writeDocument(`publicSlugs/bella-${stableId}`, { stableId, listingId: 'listing' });
 
-    await callAs(manager, 'deleteStable', { stableId });
+    await callAs(owner, 'deleteStable', { stableId });
 
     expect(await readDocument(`publicSlugs/bella-${stableId}`)).toBeNull();
   });
@@ -115,18 +115,18 @@ describe('deleteStable', () => {
     await seedNotification(member.id, { stableId });
     await seedNotification(member.id, { stableId: 'valley' });
 
-    await callAs(manager, 'deleteStable', { stableId });
+    await callAs(owner, 'deleteStable', { stableId });
 
     expect(await listNotifications(member.id)).toMatchObject([{ stableId: 'valley' }]);
   });
 
   test('can be repeated after the object storage failed', async () => {
     const objectStorage = { removePrefix: () => Promise.reject(new Error('S3 is down')) };
-    await expect(deleteStable({ stableId }, { userId: manager.id, objectStorage })).rejects.toThrow(
+    await expect(deleteStable({ stableId }, { userId: owner.id, objectStorage })).rejects.toThrow(
       'S3 is down',
     );
 
-    await callAs(manager, 'deleteStable', { stableId });
+    await callAs(owner, 'deleteStable', { stableId });
 
     expect(await readDocument(`stables/${stableId}`)).toBeNull();
   });

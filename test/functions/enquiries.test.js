@@ -16,24 +16,24 @@ test('an enquiry is stored unread', async () => {
   ]);
 });
 
-test('the manager gets a mail that replies to the buyer', async () => {
-  const { url, manager } = await seedSale();
+test('the owner gets a mail that replies to the buyer', async () => {
+  const { url, owner } = await seedSale();
   const email = createBuyerEmail();
 
   await postEnquiry(url, { email });
 
-  expect(await waitForMail(manager)).toMatchObject({
+  expect(await waitForMail(owner)).toMatchObject({
     replyTo: email,
     subject: 'Enquiry about Bella from Marit de Wit',
   });
 });
 
 test('markup stays text in the mail', async () => {
-  const { url, manager } = await seedSale({ stableName: '<i>Hilltop', horseFields: { name: '<i>Bella' } });
+  const { url, owner } = await seedSale({ stableName: '<i>Hilltop', horseFields: { name: '<i>Bella' } });
 
   await postEnquiry(url, { name: '<i>Marit', message: '<i>Hello' });
 
-  const { html } = await waitForMail(manager);
+  const { html } = await waitForMail(owner);
   expect(html).toContain('&lt;i&gt;Hello');
   expect(html).not.toContain('<i>');
 });
@@ -99,7 +99,7 @@ test('an enquiry that fills the honeypot is confirmed but not stored', async () 
 test.each([
   ['sold', 409],
   ['withdrawn', 404],
-])('a %s listing refuses an enquiry with status %d', async (listingStatus, expectedStatus) => {
+])('a %s listing rejects an enquiry with status %d', async (listingStatus, expectedStatus) => {
   const { url, stableId } = await seedSale({ listingFields: { status: listingStatus } });
 
   const { status } = await postEnquiry(url);

@@ -18,28 +18,25 @@ import { buildHorse } from '../support/factories';
 jest.mock('firebase-functions/logger');
 
 let stableId;
-let manager;
+let owner;
 let email;
 
 beforeEach(async () => {
-  ({ stableId, manager } = await seedStable());
+  ({ stableId, owner } = await seedStable());
   email = createRandomEmail();
 });
 
 const sendInvitation = (fields) =>
-  callAs(manager, 'inviteMember', { stableId, email, role: 'member', ...fields });
+  callAs(owner, 'inviteMember', { stableId, email, role: 'member', ...fields });
 const listInvitations = () => listServerRecords(stableId, 'invitations');
 
 /** Runs the handler in this process, where `sendMail` can be replaced. */
 function inviteWithTransport(sendMail) {
-  return inviteMember(
-    { stableId, email, role: 'member' },
-    { userId: manager.id, mailTransport: { sendMail } },
-  );
+  return inviteMember({ stableId, email, role: 'member' }, { userId: owner.id, mailTransport: { sendMail } });
 }
 
 async function seedInvitee({ emailVerified, ...invitationFields } = {}) {
-  await seedInvitation({ stableId, email, invitedBy: manager.id, ...invitationFields });
+  await seedInvitation({ stableId, email, invitedBy: owner.id, ...invitationFields });
   return seedAccount({ displayName: 'Sam Reed', email, emailVerified });
 }
 
@@ -72,15 +69,15 @@ describe('inviteMember', () => {
     expect(await listInvitations()).toMatchObject([{ inviteEmail: email, hasMailFailed: true }]);
   });
 
-  test('refuses the address of a member', async () => {
+  test('rejects the address of a member', async () => {
     await seedMember(stableId, { email });
 
     await expect(sendInvitation()).rejects.toThrow('Tom Mercer is already in the team.');
   });
 
-  test('refuses the 101st invitation of a day', async () => {
+  test('rejects the 101st invitation of a day', async () => {
     const useTimes = Array(99).fill(Date.now());
-    await writeDocument(`rateLimits/${hashKey(`invitations/${manager.id}`)}`, { useTimes });
+    await writeDocument(`rateLimits/${hashKey(`invitations/${owner.id}`)}`, { useTimes });
     await sendInvitation();
 
     await expect(sendInvitation()).rejects.toThrow('You can send up to 100 invitations a day.');
@@ -145,7 +142,7 @@ describe('acceptInvite', () => {
     });
   });
 
-  test('refuses a different address', async () => {
+  test('rejects a different address', async () => {
     await seedInvitee();
 
     await expect(callAs(await seedAccount(), 'acceptInvite', { stableId })).rejects.toMatchObject({
@@ -153,7 +150,7 @@ describe('acceptInvite', () => {
     });
   });
 
-  test('refuses an expired invitation', async () => {
+  test('rejects an expired invitation', async () => {
     const invitee = await seedInvitee({ expiresAt: Date.now() });
 
     await expect(callAs(invitee, 'acceptInvite', { stableId })).rejects.toThrow(
@@ -161,15 +158,15 @@ describe('acceptInvite', () => {
     );
   });
 
-  test('refuses a revoked invitation', async () => {
+  test('rejects a revoked invitation', async () => {
     const invitee = await seedInvitee();
-    await callAs(manager, 'revokeInvite', { stableId, email });
+    await callAs(owner, 'revokeInvite', { stableId, email });
 
     await expect(callAs(invitee, 'acceptInvite', { stableId })).rejects.toMatchObject({ code: 'not-found' });
   });
 });
 
-test.each(['acceptInvite', 'declineInvite'])('%s refuses an unverified address', async (functionName) => {
+test.each(['acceptInvite', 'declineInvite'])('%s rejects an unverified address', async (functionName) => {
   const invitee = await seedInvitee({ emailVerified: false });
 
   await expect(callAs(invitee, functionName, { stableId })).rejects.toThrow(

@@ -59,7 +59,7 @@ describe('publishListing', () => {
     expect(await getStatuses()).toEqual(['published', 'forSale']);
   });
 
-  test('the refusal lists everything that is missing', async () => {
+  test('the rejection lists everything that is missing', async () => {
     const { callPublish } = await seedListing({ listingFields: { price: null, mediaIds: [] } });
 
     await expect(callPublish()).rejects.toThrow(
@@ -76,7 +76,7 @@ describe('publishListing', () => {
     await expect(callPublish()).rejects.toThrow('needs an uploaded photo');
   });
 
-  test('a breeding-only mare is refused without a confirmation', async () => {
+  test('a breeding-only mare is rejected without a confirmation', async () => {
     const { callPublish } = await seedListing({ horseFields: { breedingOnly: true } });
 
     await expect(callPublish()).rejects.toThrow('Bella is marked breeding only.');
@@ -211,7 +211,7 @@ describe('with SMTP down', () => {
     await expect(handleEnquiryWrite(write, dependencies)).rejects.toThrow('ECONNREFUSED');
   });
 
-  test('the manager is notified once, however often the trigger runs', async () => {
+  test('the owner is notified once, however often the trigger runs', async () => {
     const { ownerId, write } = await seedEnquiryWrite();
 
     await handleEnquiryWrite(write, dependencies).catch(() => {});

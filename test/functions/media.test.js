@@ -18,7 +18,7 @@ beforeAll(async () => {
   const stable = await seedStable();
   ({ stableId } = stable);
   accounts = {
-    manager: stable.manager,
+    owner: stable.owner,
     member: await seedMember(stableId),
     vet: await seedMember(stableId, { role: 'limited', sharedHorseIds: ['bella'] }),
     removedMember: await seedMember(stableId, { status: 'removed' }),
@@ -45,8 +45,8 @@ describe('createUploadUrl', () => {
     ['vet', 'horse:casimir'],
     ['vet', 'stable'],
     ['member', 'listing:listing'],
-    ['manager', 'horse:absent'],
-  ])('a %s cannot upload to %s', async (accountName, scope) => {
+    ['owner', 'horse:absent'],
+  ])('%s cannot upload to %s', async (accountName, scope) => {
     await expect(callAs(accountName, 'createUploadUrl', { ...PHOTO_FILE, scope })).rejects.toMatchObject({
       code: 'permission-denied',
     });
@@ -60,8 +60,8 @@ describe('createUploadUrl', () => {
     ],
     [{ mimeType: 'video/mp4' }, 'Videos can be added only to a sale listing.'],
     [{ mimeType: 'text/html' }, 'Only JPEG photos and MP4 videos can be uploaded.'],
-  ])('the file %j is refused', async (fields, message) => {
-    await expect(callAs('manager', 'createUploadUrl', { ...PHOTO_FILE, ...fields })).rejects.toThrow(message);
+  ])('the file %j is rejected', async (fields, message) => {
+    await expect(callAs('owner', 'createUploadUrl', { ...PHOTO_FILE, ...fields })).rejects.toThrow(message);
   });
 });
 
@@ -75,19 +75,19 @@ describe('getMediaUrls', () => {
   }
 
   test.each([
-    ['manager', ['horse:bella', 'horse:casimir', 'stable', 'listing:listing']],
+    ['owner', ['horse:bella', 'horse:casimir', 'stable', 'listing:listing']],
     ['member', ['horse:bella', 'horse:casimir', 'stable']],
     ['vet', ['horse:bella']],
-  ])('a %s gets URLs for %j', async (accountName, expectedScopes) => {
+  ])('%s gets URLs for %j', async (accountName, expectedScopes) => {
     expect(await listReadableScopes(accountName)).toEqual(expectedScopes);
   });
 
-  test.each(['nonMember', 'removedMember'])('a %s gets no URL', async (accountName) => {
+  test.each(['nonMember', 'removedMember'])('%s gets no URL', async (accountName) => {
     await expect(listReadableScopes(accountName)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 
   test('a key of another stable gets no URL', async () => {
-    expect(await callAs('manager', 'getMediaUrls', { remoteIds: ['other/horse:bella/anna/1'] })).toEqual({
+    expect(await callAs('owner', 'getMediaUrls', { remoteIds: ['other/horse:bella/anna/1'] })).toEqual({
       urls: {},
     });
   });
@@ -112,10 +112,10 @@ describe('stored files', () => {
     expect(await getFileStatus(remoteId)).toBe(404);
   });
 
-  test('removeMedia refuses another person’s file, even to the manager', async () => {
+  test('removeMedia rejects another person’s file, even to the owner', async () => {
     const { remoteId } = await seedMedia('horse:bella');
 
-    await expect(callAs('manager', 'removeMedia', { remoteId })).rejects.toMatchObject({
+    await expect(callAs('owner', 'removeMedia', { remoteId })).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
@@ -138,9 +138,9 @@ describe('stored files', () => {
       (mediaId) => buildHorse({ id: 'hazel', photoIds: [mediaId] }),
       { photoIds: [] },
     ],
-  ])('%s removes the files', async (_description, collection, scope, buildOwner, changedFields) => {
+  ])('%s removes the files', async (_description, collection, scope, buildParentRecord, changedFields) => {
     const { id: mediaId, remoteId, thumbnailRemoteId } = await seedMedia(scope);
-    const [{ id }] = await seedRecords(stableId, collection, [buildOwner(mediaId)]);
+    const [{ id }] = await seedRecords(stableId, collection, [buildParentRecord(mediaId)]);
 
     const query = buildCollectionQuery({ stableId, collection, filter: ['id', '==', id] });
     await updateRecords({ stableId, collection, query, getChangedFields: () => changedFields });

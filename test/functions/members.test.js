@@ -14,12 +14,12 @@ import { buildHorse, buildTask } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
 
 let stableId;
-let manager;
+let owner;
 let member;
 let userId;
 
 beforeEach(async () => {
-  ({ stableId, manager } = await seedStable());
+  ({ stableId, owner } = await seedStable());
   member = await seedMember(stableId);
   userId = member.id;
 });
@@ -38,7 +38,7 @@ describe('updateMember', () => {
     ['limited', ['bella']],
     ['member', []],
   ])('to the role %s stores the shared horses %j', async (role, sharedHorseIds) => {
-    await callAs(manager, 'updateMember', { stableId, userId, role, sharedHorseIds: ['bella', 'bella'] });
+    await callAs(owner, 'updateMember', { stableId, userId, role, sharedHorseIds: ['bella', 'bella'] });
 
     expect(await readMember()).toMatchObject({ role, sharedHorseIds });
   });
@@ -47,14 +47,14 @@ describe('updateMember', () => {
     await seedNotification(userId, { stableId, id: 'inSharedThread', horseId: 'bella' });
     await seedNotification(userId, { stableId, id: 'inStableChannel', horseId: null });
 
-    await callAs(manager, 'updateMember', { stableId, userId, role: 'limited', sharedHorseIds: ['bella'] });
+    await callAs(owner, 'updateMember', { stableId, userId, role: 'limited', sharedHorseIds: ['bella'] });
 
     expect(await listNotifications(userId)).toMatchObject([{ id: 'inSharedThread' }]);
   });
 });
 
 describe.each([
-  ['removeMember', () => callAs(manager, 'removeMember', { stableId, userId })],
+  ['removeMember', () => callAs(owner, 'removeMember', { stableId, userId })],
   ['leaveStable', () => callAs(member, 'leaveStable', { stableId })],
 ])('%s', (_functionName, endMembership) => {
   test('ends the membership and keeps the name', async () => {
@@ -90,26 +90,26 @@ describe.each([
 
 describe('transferOwnership', () => {
   test('makes the member the only owner', async () => {
-    await callAs(manager, 'transferOwnership', { stableId, userId });
+    await callAs(owner, 'transferOwnership', { stableId, userId });
 
     expect(await listOwnerIds()).toEqual([userId]);
     expect(await readDocument(`stables/${stableId}`)).toMatchObject({ ownerId: userId });
   });
 
   test('lets the previous owner leave', async () => {
-    await callAs(manager, 'transferOwnership', { stableId, userId });
+    await callAs(owner, 'transferOwnership', { stableId, userId });
 
-    await callAs(manager, 'leaveStable', { stableId });
+    await callAs(owner, 'leaveStable', { stableId });
 
-    expect(await readServerRecord(stableId, 'members', manager.id)).toMatchObject({ status: 'removed' });
+    expect(await readServerRecord(stableId, 'members', owner.id)).toMatchObject({ status: 'removed' });
   });
 
   test('leaves exactly one owner when two calls race', async () => {
     const otherMember = await seedMember(stableId);
 
     await Promise.allSettled([
-      callAs(manager, 'transferOwnership', { stableId, userId }),
-      callAs(manager, 'transferOwnership', { stableId, userId: otherMember.id }),
+      callAs(owner, 'transferOwnership', { stableId, userId }),
+      callAs(owner, 'transferOwnership', { stableId, userId: otherMember.id }),
     ]);
 
     const { ownerId } = await readDocument(`stables/${stableId}`);

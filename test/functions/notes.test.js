@@ -44,7 +44,7 @@ test('pinning a note that is gone says so', async () => {
   await expect(call).rejects.toThrow('This note has been deleted.');
 });
 
-test('the manager removes someone else’s note', async () => {
+test('the owner removes someone else’s note', async () => {
   expect((await callOnNote({ role: 'owner', functionName: 'removeNote' })).deleted).toBe(true);
 });
 

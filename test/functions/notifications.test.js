@@ -11,12 +11,12 @@ import { waitUntil } from '../support/waitUntil';
 jest.mock('firebase-functions/logger');
 
 let stableId;
-let manager;
+let owner;
 let member;
 let pushTransport;
 
 beforeEach(async () => {
-  ({ stableId, manager } = await seedStable());
+  ({ stableId, owner } = await seedStable());
   member = await seedMember(stableId);
   pushTransport = { send: jest.fn().mockResolvedValue({ isTokenRejected: false }) };
 });
@@ -32,7 +32,7 @@ describe('a mention', () => {
   function buildMention(userId) {
     return buildMessage({
       id: 'message',
-      authorId: manager.id,
+      authorId: owner.id,
       text: `Hay is here <@${userId}>`,
       mentionedUserIds: [userId],
     });
@@ -62,10 +62,10 @@ describe('a mention', () => {
   });
 
   test.each([
-    ['the author', async () => manager],
+    ['the author', async () => owner],
     ['a limited member in the stable channel', () => seedMember(stableId, { role: 'limited' })],
     ['a removed member', () => seedMember(stableId, { status: 'removed' })],
-    ['the manager of another stable', async () => (await seedStable()).manager],
+    ['the owner of another stable', async () => (await seedStable()).owner],
   ])('does not notify %s', async (_description, getAccount) => {
     const account = await getAccount();
 
@@ -122,10 +122,10 @@ describe('a task', () => {
   const runTrigger = (record, previousRecord) =>
     updateTaskNotifications({ pushTransport, stableId, record, previousRecord });
 
-  /** Seeds a task of the member, and returns it as the manager's write. */
+  /** Seeds a task of the member, and returns it as the owner's write. */
   async function seedAssignment(fields) {
     const [task] = await seedRecords(stableId, 'tasks', [buildTask({ assigneeId: member.id, ...fields })]);
-    return { ...task, updatedBy: manager.id };
+    return { ...task, updatedBy: owner.id };
   }
 
   test('notifies the person to whom someone else assigns it', async () => {
@@ -176,7 +176,7 @@ describe('an alert', () => {
     const [note] = await seedRecords(stableId, 'notes', [
       buildNote({ pinned: true, isAlert: true, text: 'Box rest' }),
     ]);
-    alert = { ...note, updatedBy: manager.id };
+    alert = { ...note, updatedBy: owner.id };
   });
 
   test('notifies only the other staff', async () => {
@@ -184,9 +184,7 @@ describe('an alert', () => {
 
     await runTrigger(alert);
 
-    const notificationLists = await Promise.all(
-      [member, manager, vet].map(({ id }) => listNotifications(id)),
-    );
+    const notificationLists = await Promise.all([member, owner, vet].map(({ id }) => listNotifications(id)));
     expect(notificationLists).toMatchObject([[{ title: 'New alert on Bella', body: 'Box rest' }], [], []]);
   });
 
@@ -196,7 +194,7 @@ describe('an alert', () => {
     expect(await listNotifications(member.id)).toEqual([]);
   });
 
-  test('is withdrawn when it is lifted', async () => {
+  test('is withdrawn when it is cleared', async () => {
     await runTrigger(alert);
 
     await runTrigger({ ...alert, isAlert: false, version: 2 }, alert);
@@ -209,16 +207,16 @@ test.each([
   ['tasks', () => buildTask({ assigneeId: member.id }), 'task'],
   ['notes', () => buildNote({ pinned: true, isAlert: true }), 'alert'],
 ])('a write to %s runs its notification trigger in the emulator', async (collection, buildFields, type) => {
-  await seedRecords(stableId, collection, [{ ...buildFields(), updatedBy: manager.id }]);
+  await seedRecords(stableId, collection, [{ ...buildFields(), updatedBy: owner.id }]);
 
   expect(await waitUntil(async () => (await listNotifications(member.id))[0])).toMatchObject({ type });
 });
 
 test('a push token moves to the next user who registers it', async () => {
-  await seedPushToken(manager.id);
+  await seedPushToken(owner.id);
 
   await seedPushToken(member.id);
 
-  await waitUntil(async () => (await listPushTokens(manager.id)).length === 0);
+  await waitUntil(async () => (await listPushTokens(owner.id)).length === 0);
   expect(await listPushTokens(member.id)).toHaveLength(1);
 });

@@ -30,7 +30,7 @@ test('the page shows each field that the listing makes public', async () => {
 
 test('hidden fields and the price behind "on request" appear nowhere in the response', async () => {
   const listingFields = { showPedigree: false, showHeight: false, showColour: false, priceOnRequest: true };
-  const { url, stableId, manager } = await seedSale({ horseFields: HORSE_FIELDS, listingFields });
+  const { url, stableId, owner } = await seedSale({ horseFields: HORSE_FIELDS, listingFields });
   const privateTexts = [
     ...OPTIONAL_TEXTS,
     '170 cm',
@@ -38,8 +38,8 @@ test('hidden fields and the price behind "on request" appear nowhere in the resp
     '528210004512377',
     'Corner box',
     stableId,
-    manager.id,
-    manager.email,
+    owner.id,
+    owner.email,
   ];
 
   expect(await listTextsOnPage(url, ['On request', ...privateTexts])).toEqual(['On request']);
@@ -89,8 +89,8 @@ test.each(['draft', 'withdrawn'])('a %s listing gets the same page as an unknown
 });
 
 test('the page is not found at once after withdrawal', async () => {
-  const { url, stableId, manager } = await seedSale();
-  const { callFunction } = await signInToEmulator(manager);
+  const { url, stableId, owner } = await seedSale();
+  const { callFunction } = await signInToEmulator(owner);
   await fetchText(url);
 
   await callFunction('withdrawListing', { stableId, listingId: 'listing' });
@@ -112,15 +112,15 @@ test.each(['publishListing', 'withdrawListing', 'markListingSold'])(
 
 describe('media', () => {
   test('a photo of the horse that the listing does not include is not found', async () => {
-    const { url, mediaOwner } = await seedSale();
-    await seedPhoto({ ...mediaOwner, scope: 'horse:bella', id: 'private' });
+    const { url, uploadTarget } = await seedSale();
+    await seedPhoto({ ...uploadTarget, scope: 'horse:bella', id: 'private' });
 
     expect(await fetchStatus(`${url}/media/private`)).toBe(404);
   });
 
   test('a listed photo of another horse is not found', async () => {
-    const { url, mediaOwner } = await seedSale({ listingFields: { mediaIds: ['cover', 'foreign'] } });
-    await seedPhoto({ ...mediaOwner, scope: 'horse:casimir', id: 'foreign' });
+    const { url, uploadTarget } = await seedSale({ listingFields: { mediaIds: ['cover', 'foreign'] } });
+    await seedPhoto({ ...uploadTarget, scope: 'horse:casimir', id: 'foreign' });
 
     expect(await fetchStatus(`${url}/media/foreign`)).toBe(404);
   });
@@ -143,8 +143,8 @@ describe('media', () => {
     ['bytes=0-1', 'bytes 0-1/5000000'],
     ['bytes=0-', 'bytes 0-4194303/5000000'],
   ])('a video answers the range %s with %s', async (range, expectedRange) => {
-    const { url, mediaOwner } = await seedSale({ listingFields: { mediaIds: ['cover', 'video'] } });
-    await seedVideo({ ...mediaOwner, id: 'video', bytes: Buffer.alloc(5_000_000) });
+    const { url, uploadTarget } = await seedSale({ listingFields: { mediaIds: ['cover', 'video'] } });
+    await seedVideo({ ...uploadTarget, id: 'video', bytes: Buffer.alloc(5_000_000) });
 
     const { headers } = await fetch(`${url}/media/video`, { headers: { range } });
 

@@ -24,16 +24,16 @@ beforeEach(async () => {
   ({ stableId } = await seedStable());
 });
 
-test('a task that arrives for a departed member becomes unassigned', async () => {
+test('a task that arrives for a removed member becomes unassigned', async () => {
   const member = await seedMember(stableId, { status: 'removed' });
 
   expect((await receiveTask({ assigneeId: member.id })).assigneeId).toBeNull();
 });
 
 test('a task that arrives for a user of another stable becomes unassigned', async () => {
-  const { manager } = await seedStable();
+  const { owner } = await seedStable();
 
-  expect((await receiveTask({ assigneeId: manager.id })).assigneeId).toBeNull();
+  expect((await receiveTask({ assigneeId: owner.id })).assigneeId).toBeNull();
 });
 
 test('a task that arrives for a deleted horse keeps only its other horses', async () => {

@@ -3,7 +3,7 @@ import { createEmulatorDevice } from '../support/emulatorDevice';
 import { callAs } from '../support/emulatorTeam';
 import { buildHorse } from '../support/factories';
 
-const MANAGER_FUNCTION_NAMES = [
+const OWNER_FUNCTION_NAMES = [
   'inviteMember',
   'revokeInvite',
   'updateMember',
@@ -18,15 +18,15 @@ let accounts;
 let parameters;
 
 beforeAll(async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   const otherStable = await seedStable({ name: 'Valley' });
   await seedRecords(otherStable.stableId, 'horses', [buildHorse({ id: 'otherHorse' })]);
   accounts = {
-    manager,
+    owner,
     member: await seedMember(stableId),
     limitedMember: await seedMember(stableId, { role: 'limited' }),
     removedMember: await seedMember(stableId, { status: 'removed' }),
-    otherManager: otherStable.manager,
+    otherOwner: otherStable.owner,
   };
   parameters = {
     stableId,
@@ -37,15 +37,15 @@ beforeAll(async () => {
   };
 });
 
-describe.each(MANAGER_FUNCTION_NAMES)('%s', (functionName) => {
-  test.each(['member', 'limitedMember', 'otherManager'])('denies %s', async (accountName) => {
+describe.each(OWNER_FUNCTION_NAMES)('%s', (functionName) => {
+  test.each(['member', 'limitedMember', 'otherOwner'])('denies %s', async (accountName) => {
     await expect(callAs(accounts[accountName], functionName, parameters)).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
 });
 
-test.each(['removedMember', 'otherManager'])('leaveStable denies %s', async (accountName) => {
+test.each(['removedMember', 'otherOwner'])('leaveStable denies %s', async (accountName) => {
   await expect(callAs(accounts[accountName], 'leaveStable', parameters)).rejects.toMatchObject({
     code: 'permission-denied',
   });
@@ -80,7 +80,7 @@ test.each([
   ['declineInvite', { stableId: null }],
 ])('%s rejects %j', async (functionName, invalidParameters) => {
   await expect(
-    callAs(accounts.manager, functionName, { ...parameters, ...invalidParameters }),
+    callAs(accounts.owner, functionName, { ...parameters, ...invalidParameters }),
   ).rejects.toMatchObject({
     code: 'invalid-argument',
   });
@@ -88,20 +88,20 @@ test.each([
 
 describe.each(['updateMember', 'removeMember', 'transferOwnership'])('%s', (functionName) => {
   test.each([
-    ['manager', 'failed-precondition'],
+    ['owner', 'failed-precondition'],
     ['removedMember', 'not-found'],
-    ['otherManager', 'not-found'],
+    ['otherOwner', 'not-found'],
   ])('with the userId of %s fails as %s', async (accountName, code) => {
     const userId = accounts[accountName].id;
 
-    await expect(callAs(accounts.manager, functionName, { ...parameters, userId })).rejects.toMatchObject({
+    await expect(callAs(accounts.owner, functionName, { ...parameters, userId })).rejects.toMatchObject({
       code,
     });
   });
 });
 
 test('the owner cannot leave before a transfer', async () => {
-  await expect(callAs(accounts.manager, 'leaveStable', parameters)).rejects.toThrow(
+  await expect(callAs(accounts.owner, 'leaveStable', parameters)).rejects.toThrow(
     'A stable needs an owner. Transfer ownership to someone else first.',
   );
 });

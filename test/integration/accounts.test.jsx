@@ -85,9 +85,9 @@ test.each(['Google', 'Apple'])('the first sign-in with %s creates the profile', 
 });
 
 test('the recipient of an invitation mail signs up, verifies the address and joins', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   const email = createRandomEmail();
-  await callAs(manager, 'inviteMember', { stableId, email, role: 'member' });
+  await callAs(owner, 'inviteMember', { stableId, email, role: 'member' });
   const [, mailedAddress] = /create an account with (\S+)/.exec(listMails(email)[0].text);
 
   await signUp(mailedAddress);

@@ -10,7 +10,7 @@ import { waitUntil } from '../support/waitUntil';
 
 let stableId;
 let member;
-let managerClient;
+let ownerClient;
 let memberClient;
 
 async function startThread(account) {
@@ -23,21 +23,21 @@ beforeEach(async () => {
   const stable = await seedStable();
   stableId = stable.stableId;
   member = await seedMember(stableId);
-  [managerClient, memberClient] = await Promise.all([stable.manager, member].map(startThread));
+  [ownerClient, memberClient] = await Promise.all([stable.owner, member].map(startThread));
 });
 
 const waitForPreview = (text) =>
   memberClient.waitForState((state) => selectChannelSummary(state, 'stable')?.previewText === text);
 
 test('messages reach a second phone live and in order', async () => {
-  sendText(managerClient, 'Hay is here');
-  sendText(managerClient, 'Can someone help?');
+  sendText(ownerClient, 'Hay is here');
+  sendText(ownerClient, 'Can someone help?');
 
   expect(await waitForTexts(memberClient, 2)).toEqual(['Hay is here', 'Can someone help?']);
 });
 
 test('a thread refills without a gap after missing 120 messages', async () => {
-  sendText(managerClient, 'Before the cut');
+  sendText(ownerClient, 'Before the cut');
   await waitForPreview('Before the cut');
   await waitForTexts(memberClient, 1);
   await memberClient.setOnline(false);
@@ -60,7 +60,7 @@ test('a thread refills without a gap after missing 120 messages', async () => {
 test('mentioning a person twice in a message gives them one notification', async () => {
   const mentions = [0, 5].map((start) => ({ userId: member.id, label: '@Tom', start }));
 
-  managerClient.dispatch(sendMessage('stable', { text: '@Tom @Tom', mentions, photo: null }));
+  ownerClient.dispatch(sendMessage('stable', { text: '@Tom @Tom', mentions, photo: null }));
 
   await memberClient.waitForState(selectUnreadNotificationCount);
   expect(memberClient.select(selectNotifications)).toMatchObject([
@@ -69,7 +69,7 @@ test('mentioning a person twice in a message gives them one notification', async
 });
 
 test('a read marker stores the server time of the latest message', async () => {
-  sendText(managerClient, 'Hay is here');
+  sendText(ownerClient, 'Hay is here');
   await Promise.all([waitForTexts(memberClient, 1), waitForPreview('Hay is here')]);
 
   memberClient.dispatch(markChannelRead('stable'));
@@ -78,12 +78,12 @@ test('a read marker stores the server time of the latest message', async () => {
   expect(marker.lastReadAt).toBe(memberClient.select(selectChannelSummary, 'stable').lastMessageAt);
 });
 
-test('a message that the manager removes leaves the thread and its preview', async () => {
+test('a message that the owner removes leaves the thread and its preview', async () => {
   sendText(memberClient, 'Hay is here');
   sendText(memberClient, 'Wrong chat');
-  await Promise.all([waitForTexts(managerClient, 2), waitForPreview('Wrong chat')]);
+  await Promise.all([waitForTexts(ownerClient, 2), waitForPreview('Wrong chat')]);
 
-  await managerClient.dispatch(deleteMessage(managerClient.select(selectMessages, 'stable')[1]));
+  await ownerClient.dispatch(deleteMessage(ownerClient.select(selectMessages, 'stable')[1]));
 
   await waitForPreview('Hay is here');
   expect(await waitForTexts(memberClient, 1)).toEqual(['Hay is here']);

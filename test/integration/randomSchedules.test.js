@@ -8,11 +8,11 @@ import { scheduleArbitrary } from '../support/simulation/steps';
 const SCHEDULES = fc.sample(scheduleArbitrary, { numRuns: 20, seed: Number(process.env.SCHEDULE_SEED ?? 1) });
 
 async function createBackend() {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   for (const [collection, records] of Object.entries(buildInitialRecords())) {
     await seedRecords(stableId, collection, records);
   }
-  const accounts = [manager, await seedMember(stableId), await seedMember(stableId)];
+  const accounts = [owner, await seedMember(stableId), await seedMember(stableId)];
   const devices = await Promise.all(accounts.map(() => createEmulatorDevice()));
   return { devices, accounts, sleep, listRecords: (collection) => listServerRecords(stableId, collection) };
 }

@@ -18,8 +18,8 @@ async function exportTaskTitles(client) {
 }
 
 test('the rules accept an import of several mutations of fully described horses', async () => {
-  const { stableId, manager } = await seedStable();
-  const client = await startClient(await createEmulatorDevice(), manager);
+  const { stableId, owner } = await seedStable();
+  const client = await startClient(await createEmulatorDevice(), owner);
   const fields = {
     dateOfBirth: '2015-04-14',
     breed: 'KWPN',
@@ -39,19 +39,19 @@ test('the rules accept an import of several mutations of fully described horses'
 });
 
 test('the export includes history that is not cached', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'tasks', [
     buildTask({ title: 'Last year’s shoeing', status: 'done', completedAt: Date.now() - 365 * DAY_MS }),
   ]);
-  const client = await startClient(await createEmulatorDevice(), manager);
+  const client = await startClient(await createEmulatorDevice(), owner);
 
   expect(await exportTaskTitles(client)).toEqual(['Last year’s shoeing']);
 });
 
 test('the export includes an undated task and a queued one', async () => {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'tasks', [buildTask({ title: 'Undated' })]);
-  const client = await startClient(await createEmulatorDevice(), manager);
+  const client = await startClient(await createEmulatorDevice(), owner);
   // With sync stopped, the new task stays in the queue.
   await client.closeApp();
   client.dispatch(createTask({ title: 'Queued' }));

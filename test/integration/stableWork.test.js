@@ -78,7 +78,7 @@ test('a limited assignee completes, reopens and completes a recurring task', asy
   ]);
 });
 
-test('the rules accept an embryo’s way from flush to foal, with each step undone once', async () => {
+test('the rules accept every step from flush to foal, with each step undone once', async () => {
   const { dispatch, select, waitForEmptyQueue } = await startMemberClient();
   const addEvent = (cycleId, fields) =>
     dispatch(addBreedingEvent({ cycleId, fields: { date: '2027-01-08', ...fields } }));

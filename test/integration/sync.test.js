@@ -12,10 +12,10 @@ import { buildHorse, buildMember, buildTackItem } from '../support/factories';
 import { editBella } from '../support/horseEdits';
 
 let stableId;
-let manager;
+let owner;
 
 beforeEach(async () => {
-  ({ stableId, manager } = await seedStable());
+  ({ stableId, owner } = await seedStable());
   await seedRecords(stableId, 'horses', [buildHorse()]);
 });
 
@@ -51,7 +51,7 @@ test('a member who was removed with a queue can still read what they typed', asy
 });
 
 test('the loser of a simultaneous edit gets a conflict and not a rejection', async () => {
-  const accounts = [manager, await seedMember(stableId)];
+  const accounts = [owner, await seedMember(stableId)];
   const clients = await Promise.all(
     accounts.map(async (account) => startClient(await createEmulatorDevice(), account)),
   );
@@ -92,7 +92,7 @@ test('a first load reads a collection that is larger than one page', async () =>
     Array.from({ length: 1100 }, () => buildTackItem()),
   );
 
-  const client = await startClient(await createEmulatorDevice(), manager);
+  const client = await startClient(await createEmulatorDevice(), owner);
 
   expect(client.select(selectRecords, 'tackItems')).toHaveLength(1100);
 });

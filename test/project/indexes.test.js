@@ -1,4 +1,4 @@
-// The emulator runs any query, but Firestore refuses one that has no index.
+// The emulator runs any query, but Firestore rejects one that has no index.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import indexConfig from '../../firestore.indexes.json';

@@ -12,12 +12,12 @@ export const ACTORS = [
   'limitedWithoutHorse',
   'invitedUser',
   'removedMember',
-  'otherManager',
+  'otherOwner',
   null,
 ];
 
-const NOBODY = [];
-const MANAGER = ['anna'];
+const NO_USERS = [];
+const OWNER = ['anna'];
 const AUTHOR = ['tove'];
 const STAFF = ['anna', 'tom', 'tove'];
 const STAFF_AND_VET = [...STAFF, 'okafor'];
@@ -82,7 +82,7 @@ function describeDocument(pathTemplate, { fields, changedFields, ...allowedActor
   };
 }
 
-const SERVER_ONLY = { ...allowReads(NOBODY), ...allowWrites(NOBODY) };
+const SERVER_ONLY = { ...allowReads(NO_USERS), ...allowWrites(NO_USERS) };
 
 export const ACCESS_MATRIX = [
   describeDocument('users/tove', {
@@ -94,9 +94,9 @@ export const ACCESS_MATRIX = [
     },
     changedFields: { displayName: 'Tove S' },
     get: AUTHOR,
-    list: NOBODY,
+    list: NO_USERS,
     ...allowWrites(AUTHOR),
-    delete: NOBODY,
+    delete: NO_USERS,
   }),
   describeDocument('users/tove/pushTokens/{id}', {
     fields: { token: 'token', platform: 'ios', updatedAt: serverTimestamp() },
@@ -114,7 +114,7 @@ export const ACCESS_MATRIX = [
     fields: { read: false },
     changedFields: { read: true },
     ...allowReads(AUTHOR),
-    ...allowWrites(NOBODY),
+    ...allowWrites(NO_USERS),
     update: AUTHOR,
   }),
   describeDocument('publicSlugs/{id}', {
@@ -128,7 +128,7 @@ export const ACCESS_MATRIX = [
     changedFields: { name: 'Valley' },
     ...SERVER_ONLY,
     get: MEMBERS,
-    update: MANAGER,
+    update: OWNER,
   }),
   describeDocument('stables/{id}/entitlements/plan', {
     fields: { plan: 'free' },
@@ -154,7 +154,7 @@ export const ACCESS_MATRIX = [
     record: factories.buildMember({ id: 'sam', userId: 'sam' }),
     changedFields: { role: 'owner' },
     ...allowReads(MEMBERS),
-    ...allowWrites(NOBODY),
+    ...allowWrites(NO_USERS),
   }),
   describeRecord('invitations', {
     record: {
@@ -165,8 +165,8 @@ export const ACCESS_MATRIX = [
       deleted: false,
     },
     changedFields: { role: 'owner' },
-    ...allowReads(MANAGER),
-    ...allowWrites(NOBODY),
+    ...allowReads(OWNER),
+    ...allowWrites(NO_USERS),
   }),
   describeRecord('horses', {
     record: factories.buildHorse(),
@@ -174,7 +174,7 @@ export const ACCESS_MATRIX = [
     changedFields: { name: 'Bella II' },
     ...HORSE_READERS,
     ...allowWrites(STAFF),
-    delete: MANAGER,
+    delete: OWNER,
   }),
   describeRecord('tackItems', {
     record: factories.buildTackItem(),
@@ -200,19 +200,19 @@ export const ACCESS_MATRIX = [
     changedFields: { text: 'Edited' },
     ...HORSE_READERS,
     ...allowWrites(AUTHOR),
-    update: NOBODY,
+    update: NO_USERS,
   }),
   describeRecord('channels', {
     record: factories.buildChannel(),
     changedFields: { previewText: 'Edited' },
     ...allowReads(STAFF),
-    ...allowWrites(NOBODY),
+    ...allowWrites(NO_USERS),
   }),
   describeRecord('tasks', {
     record: factories.buildTask({ createdBy: 'tove', assigneeId: 'tove', horseIds: ['bella'] }),
     changedFields: { status: 'inProgress' },
     ...allowReads(STAFF),
-    ...allowWrites([...MANAGER, ...AUTHOR]),
+    ...allowWrites([...OWNER, ...AUTHOR]),
     create: AUTHOR,
   }),
   describeRecord('feedPlanItems', {
@@ -227,7 +227,7 @@ export const ACCESS_MATRIX = [
     changedFields: { amount: 2 },
     ...HORSE_READERS,
     ...allowWrites(AUTHOR),
-    update: NOBODY,
+    update: NO_USERS,
   }),
   describeRecord('breedingCycles', {
     record: openCycle,
@@ -253,21 +253,21 @@ export const ACCESS_MATRIX = [
   describeRecord('saleListings', {
     record: factories.buildSaleListing(),
     changedFields: { price: 100 },
-    ...allowReads(MANAGER),
-    ...allowWrites(MANAGER),
+    ...allowReads(OWNER),
+    ...allowWrites(OWNER),
   }),
   describeRecord('enquiries', {
     record: factories.buildEnquiry(),
     changedFields: { read: true },
-    ...allowReads(MANAGER),
-    ...allowWrites(MANAGER),
-    create: NOBODY,
+    ...allowReads(OWNER),
+    ...allowWrites(OWNER),
+    create: NO_USERS,
   }),
   describeRecord('contacts', {
     record: factories.buildContact({ horseIds: ['bella'] }),
     changedFields: { phone: '123' },
     get: STAFF,
-    list: MANAGER,
-    ...allowWrites(MANAGER),
+    list: OWNER,
+    ...allowWrites(OWNER),
   }),
 ];

@@ -33,7 +33,7 @@ describe('notes', () => {
     );
   });
 
-  test('the manager cannot take over a note', async () => {
+  test('the owner cannot take over a note', async () => {
     expect(await stable.actAs('anna').updateRecord('notes', vetNote, { authorId: 'anna' })).toBe('denied');
   });
 });

@@ -59,7 +59,7 @@ describe('logs', () => {
   });
 
   test.each([
-    ['another giver', { givenBy: 'tove' }],
+    ['another givenBy', { givenBy: 'tove' }],
     ['an id that is not its item and date', { id: 'oats_2027-01-04_again' }],
     ['a horse that is not its item’s', { horseId: 'casimir' }],
     ['an unknown item', { id: 'hay_2027-01-04', feedPlanItemId: 'hay' }],

@@ -3,18 +3,14 @@ import { createRulesStable } from '../support/rules';
 
 const publishedListing = buildSaleListing({ status: 'published', publicSlug: 'bella-1', price: 100 });
 const enquiry = buildEnquiry();
-let manager;
+let owner;
 
 beforeEach(async () => {
-  manager = (await createRulesStable({ saleListings: [publishedListing], enquiries: [enquiry] })).actAs(
-    'anna',
-  );
+  owner = (await createRulesStable({ saleListings: [publishedListing], enquiries: [enquiry] })).actAs('anna');
 });
 
-test('the manager creates a draft at the highest price', async () => {
-  expect(await manager.createRecord('saleListings', buildSaleListing({ price: 999_999_999 }))).toBe(
-    'allowed',
-  );
+test('the owner creates a draft at the highest price', async () => {
+  expect(await owner.createRecord('saleListings', buildSaleListing({ price: 999_999_999 }))).toBe('allowed');
 });
 
 test.each([
@@ -27,11 +23,11 @@ test.each([
   ['a description of 8,001 characters', { description: 'x'.repeat(8001) }],
   ['a deleted horse', { horseId: 'deletedHorse' }],
 ])('a new listing with %s is denied', async (_description, fields) => {
-  expect(await manager.createRecord('saleListings', { ...buildSaleListing(), ...fields })).toBe('denied');
+  expect(await owner.createRecord('saleListings', { ...buildSaleListing(), ...fields })).toBe('denied');
 });
 
-test('the manager edits a published listing', async () => {
-  expect(await manager.updateRecord('saleListings', publishedListing, { price: 200 })).toBe('allowed');
+test('the owner edits a published listing', async () => {
+  expect(await owner.updateRecord('saleListings', publishedListing, { price: 200 })).toBe('allowed');
 });
 
 test.each([
@@ -40,14 +36,14 @@ test.each([
   { publicUrl: 'https://other.example' },
   { publishedAt: 1 },
   { horseId: 'casimir' },
-])('the manager cannot write %j to a listing', async (changedFields) => {
-  expect(await manager.updateRecord('saleListings', publishedListing, changedFields)).toBe('denied');
+])('the owner cannot write %j to a listing', async (changedFields) => {
+  expect(await owner.updateRecord('saleListings', publishedListing, changedFields)).toBe('denied');
 });
 
 test('a published listing cannot be deleted', async () => {
-  expect(await manager.deleteRecord('saleListings', publishedListing)).toBe('denied');
+  expect(await owner.deleteRecord('saleListings', publishedListing)).toBe('denied');
 });
 
-test('the manager cannot change what a buyer wrote', async () => {
-  expect(await manager.updateRecord('enquiries', enquiry, { message: 'I’ll take her.' })).toBe('denied');
+test('the owner cannot change what a buyer wrote', async () => {
+  expect(await owner.updateRecord('enquiries', enquiry, { message: 'I’ll take her.' })).toBe('denied');
 });

@@ -16,7 +16,7 @@ describe('a stable', () => {
     ['tom', 'allowed'],
     ['okafor', 'allowed'],
     ['removedMember', 'denied'],
-    ['otherManager', 'denied'],
+    ['otherOwner', 'denied'],
     [null, 'denied'],
   ])('read by %s is %s', async (userId, expectedDecision) => {
     expect(await actAs(userId).getDocument(`stables/${stable.stableId}`)).toBe(expectedDecision);
@@ -27,7 +27,7 @@ describe('a stable', () => {
     ['tom', 'denied'],
     ['okafor', 'denied'],
     ['removedMember', 'denied'],
-    ['otherManager', 'denied'],
+    ['otherOwner', 'denied'],
     [null, 'denied'],
   ])('rename by %s is %s', async (userId, expectedDecision) => {
     const fields = { name: 'Hilltop Stud', timeZone: 'Europe/Dublin' };
@@ -36,7 +36,7 @@ describe('a stable', () => {
   });
 
   test.each([{ ownerId: 'tom' }, { plan: 'pro' }, { name: '' }, { timeZone: 5 }])(
-    'update to %j by its manager is denied',
+    'update to %j by its owner is denied',
     async (fields) => {
       expect(await actAs('anna').updateDocument(`stables/${stable.stableId}`, fields)).toBe('denied');
     },
@@ -59,9 +59,9 @@ describe('a stable', () => {
   });
 
   test('cannot be joined by writing a membership', async () => {
-    const member = buildMember({ id: 'otherManager', userId: 'otherManager' });
+    const member = buildMember({ id: 'otherOwner', userId: 'otherOwner' });
 
-    expect(await stable.actAs('otherManager').createRecord('members', member)).toBe('denied');
+    expect(await stable.actAs('otherOwner').createRecord('members', member)).toBe('denied');
   });
 
   test.each([

@@ -50,7 +50,7 @@ describe('moving', () => {
   test.each([
     ['the assignee', 'allowed', 'tom', { assigneeId: 'tom' }],
     ['a limited assignee', 'allowed', 'okafor', { assigneeId: 'okafor' }],
-    ['the manager', 'allowed', 'anna', { assigneeId: 'tom', createdBy: 'tove' }],
+    ['the owner', 'allowed', 'anna', { assigneeId: 'tom', createdBy: 'tove' }],
     ['a member while it is unassigned', 'allowed', 'tom', {}],
     ['a limited member while it is unassigned', 'denied', 'okafor', {}],
     ['another member', 'denied', 'tove', { assigneeId: 'tom' }],

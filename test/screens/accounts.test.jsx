@@ -130,7 +130,7 @@ describe('Settings', () => {
     expect(await screen.findByText('Add your first horse.')).toBeOnTheScreen();
   });
 
-  test('refuses a second stable with the same name', async () => {
+  test('rejects a second stable with the same name', async () => {
     await openSettings();
     await pressControl('Create another stable');
     await fillField('Stable name', 'Hilltop');

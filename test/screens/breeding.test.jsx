@@ -100,7 +100,7 @@ describe('Cycle Detail', () => {
   test.each([
     ['2027-01-10', 'The date can’t be in the future.'],
     ['2027-01-04', 'This can’t be before “Insemination” on 5 January 2027.'],
-  ])('a confirmation dated %s is refused', async (date, expected) => {
+  ])('a confirmation dated %s is rejected', async (date, expected) => {
     await openCycle(buildInseminatedMare('2027-01-05'));
 
     await pressControl('Confirm in foal');

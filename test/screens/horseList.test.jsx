@@ -142,7 +142,7 @@ describe('Horse Edit', () => {
 });
 
 describe('deleting a horse', () => {
-  test('the manager confirms and returns to the list without it', async () => {
+  test('the owner confirms and returns to the list without it', async () => {
     const stable = await openHorseList();
     await openHorse('Bella');
 

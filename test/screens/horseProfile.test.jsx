@@ -216,7 +216,7 @@ describe('Photos', () => {
     expect(stable.listRecords('media')).toMatchObject([{ uploadState: 'uploaded' }]);
   });
 
-  test('an oversized photo is refused with the limit named', async () => {
+  test('an oversized photo is rejected with the limit named', async () => {
     const { device } = await openBella('Notes');
     device.services.mediaPicker.assets = [buildAsset({ byteCount: 30_000_000 })];
 

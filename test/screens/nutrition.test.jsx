@@ -48,7 +48,7 @@ async function openPlan(...parameters) {
 }
 
 describe('the round', () => {
-  test('a feeding is ticked in two taps from Today', async () => {
+  test('a feeding is logged in two taps from Today', async () => {
     await openApp([oats]);
 
     await pressControl('Start the morning feed');
@@ -82,7 +82,7 @@ describe('the round', () => {
     expect(listItemNames({ checked: false })).toEqual(['Bute for Bella']);
   });
 
-  test('Undo removes the user’s own tick', async () => {
+  test('Undo removes the user’s own log', async () => {
     await openRound([oats]);
     await pressControl('Given: Oats for Bella', 'checkbox');
 
@@ -91,7 +91,7 @@ describe('the round', () => {
     expect(listItemNames({ checked: false })).toEqual(['Oats for Bella']);
   });
 
-  test('a teammate’s tick shows live, without Undo', async () => {
+  test('a teammate’s log shows live, without Undo', async () => {
     const { stable } = await openRound([oats]);
 
     stable.addRecord('feedLogs', tomsLog);
@@ -116,7 +116,7 @@ describe('the round', () => {
     expect(await screen.findByText('Last updated 07:42. Others may have fed since.')).toBeOnTheScreen();
   });
 
-  test('warns when a teammate had already given what was ticked offline', async () => {
+  test('warns when a teammate had already given what was logged offline', async () => {
     const { stable, device } = await openRound([oats]);
     await device.setOnline(false);
     stable.addRecord('feedLogs', tomsLog);
@@ -127,7 +127,7 @@ describe('the round', () => {
     expect(await screen.findByText(/Bella may have had it twice/)).toBeOnTheScreen();
   });
 
-  test('a tick at 23:55 that syncs next morning counts for its own day', async () => {
+  test('a log created at 23:55 that syncs next morning counts for its own day', async () => {
     const { stable, device } = await openRound([{ ...oats, slot: 'night' }], { clockTime: '23:55' });
     await device.setOnline(false);
     await pressControl('Given: Oats for Bella', 'checkbox');
@@ -138,7 +138,7 @@ describe('the round', () => {
     expect((await waitUntil(() => stable.listRecords('feedLogs')[0])).date).toBe('2027-01-09');
   });
 
-  test('a tick renders only its own row', async () => {
+  test('a new log renders only its own row', async () => {
     await openRound([oats, bute, buildFeedPlanItem({ horseId: 'casimir', product: 'Hay' })]);
     const renderSpy = jest.spyOn(amount, 'formatQuantity');
 
@@ -165,7 +165,7 @@ describe('the plan', () => {
     ).toHaveLength(2);
   });
 
-  test('medication is refused for several horses at once', async () => {
+  test('medication is rejected for several horses at once', async () => {
     await openPlan([bute]);
     for (const name of ['Add to the plan', 'Horses', 'Select all', 'Done', 'Morning']) {
       await pressControl(name);

@@ -18,7 +18,7 @@ async function typeNewName() {
 }
 
 /** Saves a new name offline, and reconnects after Tom has written `theirFields`. */
-async function renameAgainst(theirFields) {
+async function renameWithConflict(theirFields) {
   const { stable, device } = await typeNewName();
   await pressControl('Save');
   stable.updateRecord('horses', 'bella', theirFields);
@@ -27,14 +27,14 @@ async function renameAgainst(theirFields) {
 }
 
 test('the conflict prompt shows their value and their other changes', async () => {
-  await renameAgainst({ name: 'Bella II', colour: 'Bay' });
+  await renameWithConflict({ name: 'Bella II', colour: 'Bay' });
 
   expect(await screen.findByText('Bella II')).toBeOnTheScreen();
   expect(screen.getByText('Tom also changed the colour. That stays either way.')).toBeOnTheScreen();
 });
 
 test('Keep mine sends my value', async () => {
-  const stable = await renameAgainst({ name: 'Bella II' });
+  const stable = await renameWithConflict({ name: 'Bella II' });
 
   await pressControl('Keep mine');
 
@@ -43,7 +43,7 @@ test('Keep mine sends my value', async () => {
 });
 
 test('Use theirs shows their value', async () => {
-  await renameAgainst({ name: 'Bella II' });
+  await renameWithConflict({ name: 'Bella II' });
 
   await pressControl('Use theirs');
 
@@ -52,7 +52,7 @@ test('Use theirs shows their value', async () => {
 });
 
 test('a postponed conflict is reopened from the Sync screen', async () => {
-  await renameAgainst({ name: 'Bella II' });
+  await renameWithConflict({ name: 'Bella II' });
   await pressControl('Close');
   await waitForTextToDisappear('Changed by someone else');
 
@@ -63,7 +63,7 @@ test('a postponed conflict is reopened from the Sync screen', async () => {
 });
 
 test('the Sync screen shows what was typed in a rejected edit until it is dismissed', async () => {
-  await renameAgainst({ deleted: true });
+  await renameWithConflict({ deleted: true });
   await screen.findByText('This horse is no longer here');
   await pressControl('Go back');
   await pressControl('1 change needs your attention');

@@ -56,7 +56,7 @@ describe('the board', () => {
     expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
   });
 
-  test('Undo brings a ticked task back', async () => {
+  test('Undo reopens a completed task', async () => {
     await openBoard(buildTasks('Sweep', 'Hay'));
 
     await pressControl('Sweep', 'checkbox');
@@ -81,7 +81,7 @@ describe('the board', () => {
     expect(screen.getByText('Kicks')).toBeOnTheScreen();
   });
 
-  test('another member’s card says whose it is and has no tick', async () => {
+  test('another member’s card says whose it is and has no checkbox', async () => {
     await openBoard([buildTask({ assigneeId: 'tove' })], { userId: 'tom' });
 
     expect(screen.getByText('Tove’s task')).toBeOnTheScreen();
@@ -97,7 +97,7 @@ describe('the board', () => {
     expect(stable.listRecords('tasks')).toMatchObject([{ status: 'todo', ...getDue('09T08:00') }]);
   });
 
-  test('the manager reassigns the tasks that the filter shows', async () => {
+  test('the owner reassigns the tasks that the filter shows', async () => {
     const stable = await openBoard(['tom', 'tom', 'anna'].map((assigneeId) => buildTask({ assigneeId })));
     await pressControl('Assignee: Anyone');
     await pressControl('Tom Mercer', 'radio');

@@ -61,7 +61,7 @@ async function openInvitationForm(inviteMember) {
 }
 
 describe('Team', () => {
-  test('shows the manager a pending invitation with its expiry', async () => {
+  test('shows the owner a pending invitation with its expiry', async () => {
     await openTeam();
 
     expect(screen.getByText('4 people · 1 invited')).toBeOnTheScreen();
@@ -102,7 +102,7 @@ describe('Team', () => {
     });
   });
 
-  test('tells the manager when the mail failed', async () => {
+  test('tells the owner when the mail failed', async () => {
     await openInvitationForm(() => ({ isMailSent: false }));
 
     await pressControl('Send invitation');
@@ -110,7 +110,7 @@ describe('Team', () => {
     expect(await screen.findByText(/^The email didn’t send, but the invitation stands/)).toBeOnTheScreen();
   });
 
-  test('keeps the typed address when the server refuses it', async () => {
+  test('keeps the typed address when the server rejects it', async () => {
     await openInvitationForm(() => Promise.reject(new UserFacingError('Piet is already in the team.')));
 
     await pressControl('Send invitation');

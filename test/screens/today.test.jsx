@@ -5,7 +5,7 @@ import { getDue, openTaskApp } from '../support/taskApp';
 import { listCardTitles } from '../support/taskBoard';
 import { waitUntil } from '../support/waitUntil';
 
-test('a task is ticked in one tap', async () => {
+test('a task is completed in one tap', async () => {
   const stable = await openTaskApp([buildTask({ id: 'task', assigneeId: 'tom' })], { userId: 'tom' });
 
   await pressControl('Muck out', 'checkbox');
@@ -23,7 +23,7 @@ test('Coming up ends after seven days', async () => {
   expect(screen.getByText(/^Visit/)).toHaveTextContent('Visit 16');
 });
 
-test('the manager’s overdue count opens those tasks', async () => {
+test('the owner’s overdue count opens those tasks', async () => {
   await openTaskApp([buildTask({ title: 'Late', ...getDue('08T08:00') }), buildTask(getDue('09T08:00'))]);
 
   await pressControl('1 overdue');

@@ -58,7 +58,7 @@ test('an uploaded file is read back unchanged', async () => {
   expect(Buffer.from(await response.arrayBuffer()).equals(PHOTO_BYTES)).toBe(true);
 });
 
-test('the bucket refuses a read without a signature', async () => {
+test('the bucket rejects a read without a signature', async () => {
   const { remoteId } = await mediaStore.upload(file);
 
   const [unsignedUrl] = (await mediaStore.getUrl(remoteId)).split('?');
@@ -66,13 +66,13 @@ test('the bucket refuses a read without a signature', async () => {
   expect((await fetch(unsignedUrl)).status).toBe(403);
 });
 
-test('an upload URL refuses more bytes than were declared', async () => {
+test('an upload URL rejects more bytes than were declared', async () => {
   const { url } = await callFunction('createUploadUrl', { ...file, byteCount: 10 });
 
   expect(await putBytes({ url, mimeType: 'image/jpeg', body: randomBytes(11) })).toBe(403);
 });
 
-test('an upload URL refuses another type than was declared', async () => {
+test('an upload URL rejects another type than was declared', async () => {
   const { url } = await callFunction('createUploadUrl', { ...file, byteCount: 10 });
 
   expect(await putBytes({ url, mimeType: 'text/html', body: randomBytes(10) })).toBe(403);

@@ -46,7 +46,7 @@ export function getMemoryAccount(userId) {
 }
 
 /**
- * Returns a stable that holds `recordsByCollection`. Its members are anna (manager), tom and tove (members)
+ * Returns a stable that holds `recordsByCollection`. Its members are anna (owner), tom and tove (members)
  * and okafor (limited, with the horse id "bella" shared).
  */
 export function createMemoryStable(

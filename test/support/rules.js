@@ -133,7 +133,7 @@ function actInStable(stableId, userId) {
 
 /**
  * Seeds a stable with `recordsByCollection`, the members in MEMBERS, the horses "bella" (shared with okafor)
- * and "casimir", and the tombstone "deletedHorse". The user "otherManager" owns another stable.
+ * and "casimir", and the tombstone "deletedHorse". The user "otherOwner" owns another stable.
  */
 export async function createRulesStable(recordsByCollection = {}) {
   const stableId = createRandomId();
@@ -151,7 +151,7 @@ export async function createRulesStable(recordsByCollection = {}) {
   );
   await seedDocuments([
     [`stables/${stableId}`, { name: 'Hilltop', timeZone: 'Europe/London', ownerId: 'anna' }],
-    ['stables/other/members/otherManager', { userId: 'otherManager', role: 'owner', status: 'active' }],
+    ['stables/other/members/otherOwner', { userId: 'otherOwner', role: 'owner', status: 'active' }],
     [`stables/${stableId}/invitations/pending`, { inviteEmail: 'invitedUser@test.example', role: 'member' }],
     ...new Map(recordDocuments),
   ]);

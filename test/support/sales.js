@@ -6,13 +6,13 @@ import { buildHorse } from './factories';
 
 /**
  * Seeds a stable that publishes the horse "bella" as the listing "listing", with the photo "cover".
- * Returns `{ stableId, manager, url, mediaOwner }`.
+ * Returns `{ stableId, owner, url, uploadTarget }`.
  */
 export async function seedSale({ stableName, horseFields, listingFields, image } = {}) {
-  const { stableId, manager } = await seedStable({ name: stableName });
-  const mediaOwner = { stableId, scope: 'listing:listing', authorId: manager.id };
+  const { stableId, owner } = await seedStable({ name: stableName });
+  const uploadTarget = { stableId, scope: 'listing:listing', authorId: owner.id };
   await seedRecords(stableId, 'horses', [buildHorse({ status: 'forSale', ...horseFields })]);
-  await seedPhoto({ ...mediaOwner, id: 'cover', image });
+  await seedPhoto({ ...uploadTarget, id: 'cover', image });
   const { publicUrl } = await seedPublicListing(stableId, {
     id: 'listing',
     horseId: 'bella',
@@ -22,7 +22,7 @@ export async function seedSale({ stableName, horseFields, listingFields, image }
     createdAt: Date.now(),
     ...listingFields,
   });
-  return { stableId, manager, url: publicUrl, mediaOwner };
+  return { stableId, owner, url: publicUrl, uploadTarget };
 }
 
 export function createBuyerEmail() {

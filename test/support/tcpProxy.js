@@ -3,7 +3,7 @@ import { connect, createServer } from 'node:net';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
-/** Starts a loopback proxy to `targetPort`. `setConnected(false)` cuts its connections and refuses new ones. */
+/** Starts a loopback proxy to `targetPort`. `setConnected(false)` cuts its connections and rejects new ones. */
 export async function startTcpProxy(targetPort, roundTripMs = 0) {
   const sockets = new Set();
   let isConnected = true;

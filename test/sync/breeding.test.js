@@ -59,7 +59,7 @@ describe('one active cycle', () => {
     ]);
   });
 
-  test('a cycle that is closed offline makes room for the next', async () => {
+  test('a cycle that is closed offline releases the lock for the next', async () => {
     await sendOfflineEdits([tom], ({ dispatch }) =>
       [closeCycle(cycleId), startCycle(CYCLE_FIELDS)].forEach(dispatch),
     );
@@ -77,7 +77,7 @@ describe('one active cycle', () => {
 });
 
 describe('events', () => {
-  test('an open cycle refuses a foaling', () => {
+  test('an open cycle rejects a foaling', () => {
     expect(() => addEvent('foaled')).toThrow('This can’t be added now that the cycle is marked “Open”.');
   });
 

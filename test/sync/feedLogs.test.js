@@ -12,10 +12,10 @@ let stable;
 let tom;
 let tove;
 
-const giveOats = (client) => client.dispatch(createFeedLogs({ items: [oats], date: '2027-01-09' }));
+const createOatsLog = (client) => client.dispatch(createFeedLogs({ items: [oats], date: '2027-01-09' }));
 
-function giveAndUndoOats(client) {
-  giveOats(client);
+function createAndDeleteOatsLog(client) {
+  createOatsLog(client);
   client.dispatch(deleteFeedLog(client.select(selectFeedLogs, 'bella')[0]));
 }
 
@@ -26,8 +26,8 @@ beforeEach(async () => {
   tove = await startMemoryClient(stable, 'tove');
 });
 
-test('two phones that tick offline leave the log of the first', async () => {
-  await sendOfflineEdits([tom, tove], giveOats);
+test('two phones that log one feeding offline keep the log of the first', async () => {
+  await sendOfflineEdits([tom, tove], createOatsLog);
 
   expect(stable.listRecords('feedLogs')).toMatchObject([
     { id: 'oats_2027-01-09', givenBy: 'tom', version: 1 },
@@ -35,7 +35,7 @@ test('two phones that tick offline leave the log of the first', async () => {
 });
 
 test('the second person is told who had already given it', async () => {
-  await sendOfflineEdits([tom, tove], giveOats);
+  await sendOfflineEdits([tom, tove], createOatsLog);
 
   expect(tove.select(selectRejections)).toMatchObject([
     { reason: 'Tom had already given Oats to Bella at 06:52. Bella may have had it twice.' },
@@ -43,25 +43,25 @@ test('the second person is told who had already given it', async () => {
 });
 
 test('after an undo anyone can give the item', async () => {
-  await sendOfflineEdits([tom], giveAndUndoOats);
+  await sendOfflineEdits([tom], createAndDeleteOatsLog);
 
-  await sendOfflineEdits([tove], giveOats);
+  await sendOfflineEdits([tove], createOatsLog);
 
   expect(stable.listRecords('feedLogs')).toMatchObject([{ givenBy: 'tove' }]);
 });
 
 test('an offline undo leaves the log of someone else', async () => {
   await sendOfflineEdits([tom, tove], (client) =>
-    client === tom ? giveOats(client) : giveAndUndoOats(client),
+    client === tom ? createOatsLog(client) : createAndDeleteOatsLog(client),
   );
 
   expect(stable.listRecords('feedLogs')).toMatchObject([{ givenBy: 'tom' }]);
 });
 
-test('a tick does not rebuild the round', () => {
+test('a new log does not rebuild the round', () => {
   const feedings = tom.select(selectFeedings, '2027-01-09', 'morning');
 
-  giveOats(tom);
+  createOatsLog(tom);
 
   expect(tom.select(selectFeedings, '2027-01-09', 'morning')).toBe(feedings);
 });

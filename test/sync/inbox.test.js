@@ -121,7 +121,7 @@ test.each([
   },
 );
 
-test('refusing the push permission registers no token', async () => {
+test('denying the push permission registers no token', async () => {
   const client = await startMemoryClient(stable);
   client.services.push.requestPermission = async () => 'denied';
 

@@ -13,8 +13,8 @@ let tom;
 const listStatuses = () =>
   Object.fromEntries(stable.listRecords('tasks').map(({ id, status }) => [id, status]));
 
-/** Tom moves the task to `status` offline while the manager writes `changedFields`, and then keeps his change. */
-async function moveDuringEdit(status, changedFields) {
+/** Tom moves the task to `status` offline while the owner writes `changedFields`, and then keeps his change. */
+async function moveTaskDuringEdit(status, changedFields) {
   await tom.setOnline(false);
   tom.dispatch(moveTask({ taskId: 'task', status }));
   stable.updateRecord('tasks', 'task', changedFields, 'anna');
@@ -36,7 +36,7 @@ test('two phones that complete one task offline leave one next instance', async 
   expect(listStatuses()).toEqual({ task: 'done', '000001_task': 'todo' });
 });
 
-test('the second phone to start a task is neither prompted nor refused', async () => {
+test('the second phone to start a task is neither prompted nor rejected', async () => {
   const tove = await startMemoryClient(stable, 'tove');
 
   await sendOfflineEdits([tom, tove], (client) =>
@@ -46,7 +46,7 @@ test('the second phone to start a task is neither prompted nor refused', async (
   expect(tove.select(selectRejections)).toEqual([]);
 });
 
-test('undo removes an untouched next instance', async () => {
+test('undo removes an unmodified next instance', async () => {
   await sendOfflineEdits([tom], ({ dispatch }) =>
     [completeTask('task'), undoTaskMove(task)].forEach(dispatch),
   );
@@ -84,7 +84,7 @@ test('an offline undo keeps a next instance that someone else has started', asyn
 });
 
 test('the next instance carries an edit that was made while the completion was queued', async () => {
-  await moveDuringEdit('done', { notes: 'Use shavings', dueAt: Date.parse('2027-01-09T09:30Z') });
+  await moveTaskDuringEdit('done', { notes: 'Use shavings', dueAt: Date.parse('2027-01-09T09:30Z') });
 
   expect(stable.getRecord('tasks', '000001_task')).toMatchObject({
     notes: 'Use shavings',
@@ -93,13 +93,13 @@ test('the next instance carries an edit that was made while the completion was q
 });
 
 test('a series that was ended while the completion was queued stays ended', async () => {
-  await moveDuringEdit('done', { recurrence: 'none' });
+  await moveTaskDuringEdit('done', { recurrence: 'none' });
 
   expect(listStatuses()).toEqual({ task: 'done' });
 });
 
 test('keeping a start over someone else’s completion clears that completion', async () => {
-  await moveDuringEdit('inProgress', { status: 'done', completedAt: task.dueAt, completedBy: 'anna' });
+  await moveTaskDuringEdit('inProgress', { status: 'done', completedAt: task.dueAt, completedBy: 'anna' });
 
   expect(stable.getRecord('tasks', 'task')).toMatchObject({
     status: 'inProgress',

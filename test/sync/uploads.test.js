@@ -188,13 +188,13 @@ test('clearLocalMedia removes unsent files', async () => {
   expect(getLocalFileCount()).toBe(0);
 });
 
-test('an oversized pick is refused while the others are kept', async () => {
+test('an oversized pick is rejected while the others are kept', async () => {
   const result = await pickAssets([buildAsset({ byteCount: 21_000_000 }), buildAsset()]);
 
   expect(result).toMatchObject({ drafts: [{ kind: 'photo' }], errors: ['A photo can be up to 20 MB.'] });
 });
 
-test('picks beyond maxCount are refused', async () => {
+test('picks beyond maxCount are rejected', async () => {
   const { drafts } = await pickAssets([buildAsset(), buildAsset(), buildAsset()], 2);
 
   expect(drafts).toHaveLength(2);

@@ -3,7 +3,7 @@ import { buildControlScene } from '../controlScene';
 import { openHorse } from '../steps';
 
 const EMBRYOS = ['Embryos', 'radio'];
-const NEW_STABLE = { getAccount: async () => (await seedStable()).manager };
+const NEW_STABLE = { getAccount: async () => (await seedStable()).owner };
 
 const buildScene = (...parameters) => buildControlScene((app) => app.press('Breeding'), ...parameters);
 

@@ -4,7 +4,7 @@ import { pickPhoto } from '../mediaSteps';
 
 const LONG_NAME = 'Cornet’s Extraordinary Midnight Serenade van het Lindenhof Z';
 
-const getNewManager = async () => (await seedStable()).manager;
+const getNewOwner = async () => (await seedStable()).owner;
 
 async function openThread(app, name) {
   await app.openTab('Chat');
@@ -12,7 +12,7 @@ async function openThread(app, name) {
 }
 
 async function seedUnreadThread() {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   const member = await seedMember(stableId);
   await seedRecords(stableId, 'horses', [{ id: 'cornet', name: LONG_NAME, sex: 'mare' }]);
   const messages = Array.from({ length: 22 }, (_, index) => ({
@@ -23,7 +23,7 @@ async function seedUnreadThread() {
     createdAt: Date.now() - (22 - index) * 15 * MINUTE_MS,
   }));
   await seedRecords(stableId, 'messages', messages);
-  return manager;
+  return owner;
 }
 
 export const CHAT_SCENES = [
@@ -31,7 +31,7 @@ export const CHAT_SCENES = [
   { name: 'chat/list-loading', isFirstLoad: true, runSteps: (app) => app.openTab('Chat') },
   {
     name: 'chat/list-empty',
-    getAccount: getNewManager,
+    getAccount: getNewOwner,
     async runSteps(app) {
       await app.openTab('Chat');
       await app.press('Not now');
@@ -48,7 +48,7 @@ export const CHAT_SCENES = [
   },
   {
     name: 'chat/notifications-empty',
-    getAccount: getNewManager,
+    getAccount: getNewOwner,
     runSteps: (app) => app.press('Notifications'),
   },
   {
@@ -124,7 +124,7 @@ export const CHAT_SCENES = [
   },
   {
     name: 'chat/thread-empty',
-    getAccount: getNewManager,
+    getAccount: getNewOwner,
     async runSteps(app) {
       await openThread(app, 'Hilltop');
       await app.waitForText('Say hello');

@@ -7,7 +7,7 @@ export const CONTACT_SCENES = [
   { name: 'contacts/loading', isFirstLoad: true, runSteps: (app) => app.press('Contacts') },
   {
     name: 'contacts/empty',
-    getAccount: async () => (await seedStable()).manager,
+    getAccount: async () => (await seedStable()).owner,
     runSteps: (app) => app.press('Contacts'),
   },
   {

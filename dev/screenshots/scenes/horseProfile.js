@@ -4,7 +4,7 @@ import { openHorse } from '../steps';
 export const LONG_NAME = 'Kilkenny Castle’s Magnificent Midsummer Night van het Hof II';
 
 async function seedLongNames() {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [
     {
       name: LONG_NAME,
@@ -16,7 +16,7 @@ async function seedLongNames() {
       ancestorNames: { ssd: LONG_NAME },
     },
   ]);
-  return manager;
+  return owner;
 }
 
 /** Returns a scene that opens `tabName` of `horseName` and then presses each of `buttonNames`. */

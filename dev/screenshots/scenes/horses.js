@@ -8,7 +8,7 @@ export const HORSE_SCENES = [
   { name: 'horses/first-load', isFirstLoad: true, runSteps: (app) => app.openTab('Horses') },
   {
     name: 'horses/empty',
-    getAccount: async () => (await seedStable()).manager,
+    getAccount: async () => (await seedStable()).owner,
     runSteps: (app) => app.openTab('Horses'),
   },
   {

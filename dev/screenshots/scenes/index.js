@@ -15,7 +15,7 @@ import { TODAY_SCENES } from './today';
  * A scene is one screen in one state:
  * - `name`: "area/state". Each area gets its own contact sheets.
  * - `runSteps(app, demo)`: the steps from app launch to that state (see appDriver.js).
- * - `getAccount(demo)`: who is signed in. The default is the manager, and null is signed out.
+ * - `getAccount(demo)`: who is signed in. The default is the owner, and null is signed out.
  * - `isMainState`: also capture it at 320 points, on a tablet and with large text.
  * - `isFirstLoad`: start with an empty cache and a server that does not answer.
  */

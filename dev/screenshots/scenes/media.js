@@ -13,7 +13,7 @@ async function addNoteWithPhoto(app) {
 }
 
 async function seedStableWithBella() {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [{ id: 'bella', name: 'Bella', sex: 'mare', photoIds: ['pending'] }]);
   await seedRecords(stableId, 'media', [
     {
@@ -27,7 +27,7 @@ async function seedStableWithBella() {
       createdAt: Date.now(),
     },
   ]);
-  return manager;
+  return owner;
 }
 
 export const MEDIA_SCENES = [

@@ -3,13 +3,13 @@ import { buildControlScene } from '../controlScene';
 import { openHorse } from '../steps';
 
 const PLAN = ['Plan', 'radio'];
-const NEW_STABLE = { getAccount: async () => (await seedStable()).manager };
+const NEW_STABLE = { getAccount: async () => (await seedStable()).owner };
 
 const buildScene = (...parameters) => buildControlScene((app) => app.openTab('Feed'), ...parameters);
 
 /** Nothing is given in this stable, so each feed time that has passed shows as missed. */
 async function seedLongNames() {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   const [horse] = await seedRecords(stableId, 'horses', [
     { name: 'Ashgrove Midnight Serenade van de Helle Z of Kilkenny Castle', sex: 'mare' },
   ]);
@@ -27,7 +27,7 @@ async function seedLongNames() {
     'feedPlanItems',
     ['morning', 'midday', 'evening', 'night'].map((slot) => ({ ...item, slot })),
   );
-  return manager;
+  return owner;
 }
 
 export const NUTRITION_SCENES = [

@@ -20,13 +20,13 @@ function buildSalesScene({ buttonNames = [], isOffline, ...scene }) {
 }
 
 async function seedLongListings() {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   await seedRecords(stableId, 'horses', [{ id: 'horse', name: LONG_NAME, sex: 'mare' }]);
-  const mediaIds = [await seedPhoto({ stableId, scope: 'horse:horse', authorId: manager.id })];
+  const mediaIds = [await seedPhoto({ stableId, scope: 'horse:horse', authorId: owner.id })];
   const fields = { horseId: 'horse', price: 999_999_999, currency: 'CHF', mediaIds, createdAt: Date.now() };
   await seedPublicListing(stableId, fields);
   await seedPublicListing(stableId, { ...fields, status: 'withdrawn' });
-  return manager;
+  return owner;
 }
 
 async function sendEnquiry(app, { salesPageUrl }, email) {
@@ -40,7 +40,7 @@ async function sendEnquiry(app, { salesPageUrl }, email) {
 const APP_SCENES = [
   { name: 'sales/list', isMainState: true },
   { name: 'sales/first-load', isFirstLoad: true },
-  { name: 'sales/empty', getAccount: async () => (await seedStable()).manager },
+  { name: 'sales/empty', getAccount: async () => (await seedStable()).owner },
   { name: 'sales/long-name', getAccount: seedLongListings },
   { name: 'sales/choose-horse', buttonNames: ['New listing'] },
   { name: 'sales/published', buttonNames: ['Published listing of Casimir'], isMainState: true },

@@ -1,18 +1,18 @@
 import { seedMember, seedRecords, seedStable, writeDocument } from '../../seed/emulatorAdmin';
 import { openHorse } from '../steps';
 
-/** Returns a scene in its own stable, in which the manager has renamed Bella offline before `runSteps` runs. */
+/** Returns a scene in its own stable, in which the owner has renamed Bella offline before `runSteps` runs. */
 function buildOfflineEditScene({ runSteps, ...scene }) {
   let stable;
   return {
     ...scene,
     async getAccount() {
-      const { stableId, manager } = await seedStable();
+      const { stableId, owner } = await seedStable();
       const [horse] = await seedRecords(stableId, 'horses', [
         { name: 'Bella', sex: 'mare', colour: 'Bay', birthYear: 2015 },
       ]);
       stable = { stableId, horse, member: await seedMember(stableId) };
-      return manager;
+      return owner;
     },
     async runSteps(app) {
       await openHorse(app, 'Bella');

@@ -15,7 +15,7 @@ async function holdCard(app, title, { x, y }) {
 }
 
 async function seedLongNames() {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   const [horse] = await seedRecords(stableId, 'horses', [
     { name: 'Ashgrove Midnight Serenade van de Helle Z of Kilkenny Castle', sex: 'mare' },
   ]);
@@ -25,16 +25,16 @@ async function seedLongNames() {
     category: 'training',
     dueAt: Date.now(),
     sortIndex: index,
-    createdBy: manager.id,
+    createdBy: owner.id,
   }));
   await seedRecords(stableId, 'tasks', tasks);
-  return manager;
+  return owner;
 }
 
 export const TASK_SCENES = [
   buildScene('tasks/board', [], { isMainState: true }),
   buildScene('tasks/first-load', [], { isFirstLoad: true }),
-  buildScene('tasks/empty', [], { getAccount: async () => (await seedStable()).manager }),
+  buildScene('tasks/empty', [], { getAccount: async () => (await seedStable()).owner }),
   buildScene('tasks/long-names', [], { getAccount: seedLongNames }),
   buildScene('tasks/member', [], { getAccount: ({ accounts }) => accounts.stableHand }),
   buildScene('tasks/done', [[/^Done/, 'radio']]),

@@ -6,9 +6,9 @@ import { pressAll } from '../pressAll';
 const LONG_NAME = 'Wilhelmina Featherstonehaugh-Cholmondeley van der Westhuizen';
 
 async function seedInvitedAccount({ emailVerified }) {
-  const { stableId, manager } = await seedStable();
+  const { stableId, owner } = await seedStable();
   const email = `sam.${createRandomId().slice(0, 5)}@reed.example`;
-  await seedInvitation({ stableId, email, invitedBy: manager.id });
+  await seedInvitation({ stableId, email, invitedBy: owner.id });
   return seedAccount({ displayName: 'Sam Reed', email, emailVerified });
 }
 
@@ -51,7 +51,7 @@ export const TEAM_SCENES = [
   { name: 'team/loading', isFirstLoad: true, runSteps: (app) => app.press('Team') },
   {
     name: 'team/alone',
-    getAccount: async () => (await seedStable()).manager,
+    getAccount: async () => (await seedStable()).owner,
     runSteps: (app) => app.press('Team'),
   },
   {
@@ -62,8 +62,8 @@ export const TEAM_SCENES = [
   {
     name: 'team/offline-long-names',
     async getAccount() {
-      const { stableId, manager } = await seedStable();
-      const invitation = { stableId, invitedBy: manager.id };
+      const { stableId, owner } = await seedStable();
+      const invitation = { stableId, invitedBy: owner.id };
       await seedMember(stableId, { displayName: LONG_NAME, role: 'limited' });
       await seedInvitation({
         ...invitation,
@@ -71,7 +71,7 @@ export const TEAM_SCENES = [
         hasMailFailed: true,
       });
       await seedInvitation({ ...invitation, email: 'joe@hilltop.example', expiresAt: Date.now() });
-      return manager;
+      return owner;
     },
     async runSteps(app) {
       await app.press('Team');

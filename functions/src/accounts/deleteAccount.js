@@ -9,7 +9,7 @@ import { MINUTE_MS } from '../../../src/domain/time/calendar';
 import { deleteDocuments } from '../common/deleteDocuments';
 import { getReference, readDocuments, runTransaction } from '../common/documents';
 import { readRecord } from '../common/records';
-import { changeMembership, DEPARTURE_FIELDS } from '../team/memberships';
+import { changeMembership, REMOVAL_FIELDS } from '../team/memberships';
 import { declineAllInvites } from '../team/receivedInvitations';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
@@ -27,7 +27,7 @@ function anonymiseMember({ stableId, userId }) {
     await rejectOwner(userId, transaction);
     const member = await readRecord({ stableId, collection: 'members', id: userId }, transaction);
     if (member) {
-      const changedFields = { ...DEPARTURE_FIELDS, displayName: FORMER_MEMBER_NAME };
+      const changedFields = { ...REMOVAL_FIELDS, displayName: FORMER_MEMBER_NAME };
       await changeMembership(transaction, { stableId, member, changedFields });
     }
   });

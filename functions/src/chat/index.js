@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../../src/domain/records/fieldSchemas';
-import { isManager } from '../../../src/domain/team/roles';
+import { isOwner } from '../../../src/domain/team/roles';
 import { defineCallable } from '../common/callable';
 import { defineRecordTrigger } from '../common/recordTrigger';
 import { releaseAttachment } from '../media/releaseMedia';
@@ -11,7 +11,7 @@ import { updateChannel } from './updateChannel';
 export function createChatFunctions({ pushTransport }) {
   return {
     removeMessage: defineCallable(
-      { schema: z.object({ stableId: idSchema, messageId: idSchema }), isAllowed: isManager },
+      { schema: z.object({ stableId: idSchema, messageId: idSchema }), isAllowed: isOwner },
       removeMessage,
     ),
     processMessage: defineRecordTrigger({ collection: 'messages' }, async (write) => {

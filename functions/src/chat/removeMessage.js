@@ -1,6 +1,6 @@
 import { updateLiveRecord } from '../common/updateLiveRecord';
 
-/** Only its author can write a message, so the manager removes another person's through this function. */
+/** Only its author can write a message, so the owner removes another person's through this function. */
 export async function removeMessage({ stableId, messageId }, { userId }) {
   await updateLiveRecord({
     stableId,

@@ -2,7 +2,7 @@ import { MEDIA_VARIANTS } from '../../../src/domain/media/encoding';
 import { getVerifiedRemoteId } from '../../../src/domain/media/remoteIds';
 import { isLiveRecord } from '../../../src/domain/records/records';
 import { isUploadedPhoto } from '../../../src/domain/sales/listings';
-import { recheckListings } from '../sales/listingCleanup';
+import { withdrawListingsWithoutPhoto } from '../sales/listingCleanup';
 
 /** A remote id that belongs to another stable, scope or author is ignored. */
 async function removeFiles({ stableId, media, objectStorage }) {
@@ -12,7 +12,7 @@ async function removeFiles({ stableId, media, objectStorage }) {
 
 export async function handleMediaWrite({ stableId, record, previousRecord }, objectStorage) {
   if (isUploadedPhoto(previousRecord)) {
-    await recheckListings({ stableId, mediaId: record.id });
+    await withdrawListingsWithoutPhoto({ stableId, mediaId: record.id });
   }
   if (record.deleted && isLiveRecord(previousRecord)) {
     await removeFiles({ stableId, media: previousRecord, objectStorage });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../../src/domain/records/fieldSchemas';
-import { isManager, isStaff } from '../../../src/domain/team/roles';
+import { isOwner, isStaff } from '../../../src/domain/team/roles';
 import { defineCallable } from '../common/callable';
 import { defineRecordTrigger } from '../common/recordTrigger';
 import { releaseAttachment } from '../media/releaseMedia';
@@ -12,7 +12,7 @@ const pinSchema = noteLocationSchema.extend({ pinned: z.boolean(), isAlert: z.bo
 export function createNoteFunctions() {
   return {
     setNotePinned: defineCallable({ schema: pinSchema, isAllowed: isStaff }, setNotePinned),
-    removeNote: defineCallable({ schema: noteLocationSchema, isAllowed: isManager }, removeNote),
+    removeNote: defineCallable({ schema: noteLocationSchema, isAllowed: isOwner }, removeNote),
     releaseNotePhoto: defineRecordTrigger({ collection: 'notes' }, releaseAttachment),
   };
 }

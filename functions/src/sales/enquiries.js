@@ -64,7 +64,13 @@ function buildEnquiryMail({ enquiry, horseName, stableName, publicBaseUrl }) {
   };
 }
 
-async function announceEnquiry({ stableId, enquiryId, mailTransport, pushTransport, publicBaseUrl }) {
+async function sendEnquiryNotifications({
+  stableId,
+  enquiryId,
+  mailTransport,
+  pushTransport,
+  publicBaseUrl,
+}) {
   const stable = await readDocument(`stables/${stableId}`);
   const enquiry = await readLiveRecord({ stableId, collection: 'enquiries', id: enquiryId });
   if (!stable || !enquiry) {
@@ -81,10 +87,10 @@ async function announceEnquiry({ stableId, enquiryId, mailTransport, pushTranspo
     title: `${enquiry.name} asked about ${horseName}`,
     body: enquiry.message,
   });
-  const manager = await readDocument(`users/${stable.ownerId}`);
-  if (manager) {
+  const owner = await readDocument(`users/${stable.ownerId}`);
+  if (owner) {
     await mailTransport.sendMail({
-      to: manager.email,
+      to: owner.email,
       ...buildEnquiryMail({ enquiry, horseName, stableName: stable.name, publicBaseUrl }),
     });
   }
@@ -95,6 +101,6 @@ export async function handleEnquiryWrite({ stableId, record, previousRecord }, d
   if (record.deleted) {
     await removeNotifications({ stableId, type: 'enquiry', recordId: record.id });
   } else if (!previousRecord && !record.read) {
-    await announceEnquiry({ stableId, enquiryId: record.id, ...dependencies });
+    await sendEnquiryNotifications({ stableId, enquiryId: record.id, ...dependencies });
   }
 }

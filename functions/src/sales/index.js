@@ -1,7 +1,7 @@
 import { onRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 import { idSchema } from '../../../src/domain/records/fieldSchemas';
-import { isManager } from '../../../src/domain/team/roles';
+import { isOwner } from '../../../src/domain/team/roles';
 import { defineCallable } from '../common/callable';
 import { defineRecordTrigger } from '../common/recordTrigger';
 import { handleEnquiryWrite } from './enquiries';
@@ -15,11 +15,11 @@ const publishSchema = listingLocationSchema.extend({ isBreedingOnlyConfirmed: z.
 export function createSalesFunctions({ mailTransport, pushTransport, objectStorage, ...dependencies }) {
   const publicBaseUrl = dependencies.publicBaseUrl?.replace(/\/$/, '');
   return {
-    publishListing: defineCallable({ schema: publishSchema, isAllowed: isManager }, (parameters, caller) =>
+    publishListing: defineCallable({ schema: publishSchema, isAllowed: isOwner }, (parameters, caller) =>
       publishListing(parameters, caller, publicBaseUrl),
     ),
-    withdrawListing: defineCallable({ schema: listingLocationSchema, isAllowed: isManager }, withdrawListing),
-    markListingSold: defineCallable({ schema: listingLocationSchema, isAllowed: isManager }, markListingSold),
+    withdrawListing: defineCallable({ schema: listingLocationSchema, isAllowed: isOwner }, withdrawListing),
+    markListingSold: defineCallable({ schema: listingLocationSchema, isAllowed: isOwner }, markListingSold),
     serveSalesPage: onRequest({ invoker: 'public' }, (request, response) =>
       serveSalesPage({ request, response, objectStorage, publicBaseUrl }),
     ),

@@ -35,7 +35,7 @@ export async function handleListingWrite({ stableId, record, previousRecord }, o
 }
 
 /** Withdraws each published listing of which `mediaId` was the last photo. */
-export async function recheckListings({ stableId, mediaId }) {
+export async function withdrawListingsWithoutPhoto({ stableId, mediaId }) {
   const filter = ['mediaIds', 'array-contains', mediaId];
   const listings = await readLiveRecords(
     'saleListings',

@@ -99,12 +99,12 @@ export function withdrawListing({ stableId, listingId }, { userId }) {
   return runTransaction(async (transaction) => {
     const { listing, horse } = await requireListing({ stableId, listingId }, transaction);
     if (PUBLIC_STATUSES.includes(listing.status)) {
-      const followingHorse = listing.status === 'published' ? horse : null;
+      const dependentHorse = listing.status === 'published' ? horse : null;
       writeStatus(transaction, {
         stableId,
         userId,
         listing,
-        horse: followingHorse,
+        horse: dependentHorse,
         changedFields: { status: 'withdrawn' },
       });
     }

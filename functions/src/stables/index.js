@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../../src/domain/records/fieldSchemas';
 import { stableFormSchema } from '../../../src/domain/stables/formSchema';
-import { isManager } from '../../../src/domain/team/roles';
+import { isOwner } from '../../../src/domain/team/roles';
 import { defineCallable } from '../common/callable';
 import { createStable } from './createStable';
 import { deleteStable } from './deleteStable';
@@ -10,7 +10,7 @@ export function createStableFunctions({ objectStorage }) {
   return {
     createStable: defineCallable({ schema: stableFormSchema }, createStable),
     deleteStable: defineCallable(
-      { schema: z.object({ stableId: idSchema }), isAllowed: isManager, timeoutSeconds: 3600 },
+      { schema: z.object({ stableId: idSchema }), isAllowed: isOwner, timeoutSeconds: 3600 },
       (parameters, caller) => deleteStable(parameters, { ...caller, objectStorage }),
     ),
   };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailInputSchema } from '../../../src/domain/forms/inputSchemas';
 import { idSchema } from '../../../src/domain/records/fieldSchemas';
 import { accessFormSchema, invitationFormSchema } from '../../../src/domain/team/formSchema';
-import { isManager } from '../../../src/domain/team/roles';
+import { isOwner } from '../../../src/domain/team/roles';
 import { defineCallable } from '../common/callable';
 import { deleteInvitation } from './invitations';
 import { inviteMember } from './inviteMember';
@@ -11,19 +11,19 @@ import { acceptInvite, declineInvite, listInvites } from './receivedInvitations'
 
 const stableSchema = z.object({ stableId: idSchema });
 
-function defineManagerCallable(parameterSchemas, handleCall) {
-  return defineCallable({ schema: stableSchema.extend(parameterSchemas), isAllowed: isManager }, handleCall);
+function defineOwnerCallable(parameterSchemas, handleCall) {
+  return defineCallable({ schema: stableSchema.extend(parameterSchemas), isAllowed: isOwner }, handleCall);
 }
 
 export function createTeamFunctions({ mailTransport }) {
   return {
-    inviteMember: defineManagerCallable(invitationFormSchema.shape, (parameters, caller) =>
+    inviteMember: defineOwnerCallable(invitationFormSchema.shape, (parameters, caller) =>
       inviteMember(parameters, { ...caller, mailTransport }),
     ),
-    revokeInvite: defineManagerCallable({ email: emailInputSchema }, deleteInvitation),
-    updateMember: defineManagerCallable({ ...accessFormSchema.shape, userId: idSchema }, updateMember),
-    removeMember: defineManagerCallable({ userId: idSchema }, removeMember),
-    transferOwnership: defineManagerCallable({ userId: idSchema }, transferOwnership),
+    revokeInvite: defineOwnerCallable({ email: emailInputSchema }, deleteInvitation),
+    updateMember: defineOwnerCallable({ ...accessFormSchema.shape, userId: idSchema }, updateMember),
+    removeMember: defineOwnerCallable({ userId: idSchema }, removeMember),
+    transferOwnership: defineOwnerCallable({ userId: idSchema }, transferOwnership),
     leaveStable: defineCallable({ schema: stableSchema, isAllowed: () => true }, leaveStable),
     listInvites: defineCallable({ schema: z.object({}) }, listInvites),
     acceptInvite: defineCallable({ schema: stableSchema }, acceptInvite),

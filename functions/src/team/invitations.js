@@ -2,10 +2,10 @@ import { hashKey } from '../common/hashKey';
 import { updateLiveRecord } from '../common/updateLiveRecord';
 
 /** Returns the `{ stableId, collection, id }` of the one invitation that a stable can have for `email`. */
-export function locateInvitation({ stableId, email }) {
+export function getInvitationLocation({ stableId, email }) {
   return { stableId, collection: 'invitations', id: hashKey(`${stableId}/${email}`) };
 }
 
 export async function deleteInvitation({ stableId, email }) {
-  await updateLiveRecord({ ...locateInvitation({ stableId, email }), changedFields: { deleted: true } });
+  await updateLiveRecord({ ...getInvitationLocation({ stableId, email }), changedFields: { deleted: true } });
 }

@@ -2,7 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { warn } from 'firebase-functions/logger';
 import { UserFacingError } from '../../../src/domain/errors';
 import { INVITATION_LIFETIME_DAYS } from '../../../src/domain/team/invitations';
-import { isManager } from '../../../src/domain/team/roles';
+import { isOwner } from '../../../src/domain/team/roles';
 import { invitationSchema } from '../../../src/domain/team/schema';
 import { DAY_MS } from '../../../src/domain/time/calendar';
 import { readMembership, requireMembership } from '../common/callable';
@@ -11,7 +11,7 @@ import { checkRateLimit } from '../common/rateLimits';
 import { readRecord, writeRecord } from '../common/records';
 import { updateLiveRecord } from '../common/updateLiveRecord';
 import { buildInvitationMail } from './invitationMail';
-import { locateInvitation } from './invitations';
+import { getInvitationLocation } from './invitations';
 import { resolveAccess } from './resolveAccess';
 
 const MAX_INVITATIONS_PER_DAY = 100;
@@ -26,9 +26,9 @@ async function rejectExistingMember({ stableId, email }) {
 
 /** Returns the `{ stableName, inviterName }` that the mail needs. */
 function storeInvitation({ stableId, email, access, userId }) {
-  const location = locateInvitation({ stableId, email });
+  const location = getInvitationLocation({ stableId, email });
   return runTransaction(async (transaction) => {
-    const inviter = await requireMembership({ stableId, userId, isAllowed: isManager }, transaction);
+    const inviter = await requireMembership({ stableId, userId, isAllowed: isOwner }, transaction);
     const stable = await readDocument(`stables/${stableId}`, transaction);
     const previousRecord = await readRecord(location, transaction);
     const recordUse = await checkRateLimit(transaction, {
@@ -62,7 +62,7 @@ export async function inviteMember({ stableId, email, role, sharedHorseIds }, { 
   } catch (error) {
     warn(`Invitation mail for stableId ${stableId} failed: ${error.message}`);
     await updateLiveRecord({
-      ...locateInvitation({ stableId, email }),
+      ...getInvitationLocation({ stableId, email }),
       changedFields: { hasMailFailed: true },
     });
     return { isMailSent: false };

@@ -1,10 +1,10 @@
 // Each function checks the roles again in its transaction, so that racing calls leave exactly one owner.
 import { UserFacingError } from '../../../src/domain/errors';
-import { isManager } from '../../../src/domain/team/roles';
+import { isOwner } from '../../../src/domain/team/roles';
 import { readMembership, requireMembership } from '../common/callable';
 import { getReference, runTransaction } from '../common/documents';
 import { writeRecord } from '../common/records';
-import { changeMembership, DEPARTURE_FIELDS } from './memberships';
+import { changeMembership, REMOVAL_FIELDS } from './memberships';
 import { resolveAccess } from './resolveAccess';
 
 async function requireNonOwner({ stableId, userId }, transaction) {
@@ -12,35 +12,35 @@ async function requireNonOwner({ stableId, userId }, transaction) {
   if (!member) {
     throw new UserFacingError('This person is no longer in the team.', { code: 'not-found' });
   }
-  if (isManager(member)) {
+  if (isOwner(member)) {
     throw new UserFacingError('A stable needs an owner. Transfer ownership to someone else first.');
   }
   return member;
 }
 
 /** Runs `update(transaction, member)` for the member `userId`, if `caller` manages the stable. */
-function manageMember({ stableId, userId }, caller, update) {
+function runMemberTransaction({ stableId, userId }, caller, update) {
   return runTransaction(async (transaction) => {
-    await requireMembership({ stableId, userId: caller.userId, isAllowed: isManager }, transaction);
+    await requireMembership({ stableId, userId: caller.userId, isAllowed: isOwner }, transaction);
     await update(transaction, await requireNonOwner({ stableId, userId }, transaction));
   });
 }
 
 export async function updateMember({ stableId, userId, role, sharedHorseIds }, caller) {
   const changedFields = await resolveAccess({ stableId, role, sharedHorseIds });
-  await manageMember({ stableId, userId }, caller, (transaction, member) =>
+  await runMemberTransaction({ stableId, userId }, caller, (transaction, member) =>
     changeMembership(transaction, { stableId, member, changedFields }),
   );
 }
 
 export function removeMember({ stableId, userId }, caller) {
-  return manageMember({ stableId, userId }, caller, (transaction, member) =>
-    changeMembership(transaction, { stableId, member, changedFields: DEPARTURE_FIELDS }),
+  return runMemberTransaction({ stableId, userId }, caller, (transaction, member) =>
+    changeMembership(transaction, { stableId, member, changedFields: REMOVAL_FIELDS }),
   );
 }
 
 export function transferOwnership({ stableId, userId }, caller) {
-  return manageMember({ stableId, userId }, caller, async (transaction, nextOwner) => {
+  return runMemberTransaction({ stableId, userId }, caller, async (transaction, nextOwner) => {
     const owner = await readMembership(stableId, caller.userId, transaction);
     await changeMembership(transaction, { stableId, member: owner, changedFields: { role: 'member' } });
     writeRecord(transaction, {
@@ -57,6 +57,6 @@ export function transferOwnership({ stableId, userId }, caller) {
 export function leaveStable({ stableId }, { userId }) {
   return runTransaction(async (transaction) => {
     const member = await requireNonOwner({ stableId, userId }, transaction);
-    await changeMembership(transaction, { stableId, member, changedFields: DEPARTURE_FIELDS });
+    await changeMembership(transaction, { stableId, member, changedFields: REMOVAL_FIELDS });
   });
 }

@@ -7,7 +7,7 @@ import { getReference, readDocuments } from '../common/documents';
 import { readLiveRecords, writeRecord } from '../common/records';
 
 /** The record outlasts the membership, so that the person's notes and messages keep their name. */
-export const DEPARTURE_FIELDS = { status: 'removed', sharedHorseIds: [] };
+export const REMOVAL_FIELDS = { status: 'removed', sharedHorseIds: [] };
 
 async function listUnreadablePaths(transaction, query, canRead) {
   const documents = await readDocuments(query, transaction);
@@ -16,21 +16,21 @@ async function listUnreadablePaths(transaction, query, canRead) {
 
 /**
  * Writes `changedFields` to `member`, deletes the notifications and read markers that they may no longer
- * see, and unassigns their open tasks if they are departing. It reads, so it precedes any other write.
+ * see, and unassigns their open tasks if they are removed. It reads, so it precedes any other write.
  */
 export async function changeMembership(transaction, { stableId, member, changedFields }) {
-  const owner = { stableId, userId: member.id };
-  const isDeparting = changedFields.status === 'removed';
-  const membership = isDeparting ? undefined : { ...member, ...changedFields };
+  const memberKey = { stableId, userId: member.id };
+  const isRemoved = changedFields.status === 'removed';
+  const membership = isRemoved ? undefined : { ...member, ...changedFields };
 
   const [notificationPaths, readMarkerPaths, openTasks] = await Promise.all([
-    listUnreadablePaths(transaction, buildMemberNotificationsQuery(owner), (notification) =>
+    listUnreadablePaths(transaction, buildMemberNotificationsQuery(memberKey), (notification) =>
       canReadNotification(membership, notification),
     ),
-    listUnreadablePaths(transaction, buildMemberReadMarkersQuery(owner), ({ channel }) =>
+    listUnreadablePaths(transaction, buildMemberReadMarkersQuery(memberKey), ({ channel }) =>
       canReadChannel(membership, channel),
     ),
-    isDeparting ? readLiveRecords('tasks', buildMemberOpenTasksQuery(owner), transaction) : [],
+    isRemoved ? readLiveRecords('tasks', buildMemberOpenTasksQuery(memberKey), transaction) : [],
   ]);
 
   const updateRecord = (collection, record, fields) =>

@@ -8,7 +8,7 @@ import { readDisplayName } from '../accounts/displayName';
 import { readMembership } from '../common/callable';
 import { readDocument, readDocuments, runTransaction } from '../common/documents';
 import { readRecord, writeRecord } from '../common/records';
-import { deleteInvitation, locateInvitation } from './invitations';
+import { deleteInvitation, getInvitationLocation } from './invitations';
 
 function requireVerifiedEmail(token) {
   if (!token.email_verified) {
@@ -47,7 +47,7 @@ export async function listInvites(_parameters, { token }) {
 }
 
 export function acceptInvite({ stableId }, { userId, token }) {
-  const invitationLocation = locateInvitation({ stableId, email: requireVerifiedEmail(token) });
+  const invitationLocation = getInvitationLocation({ stableId, email: requireVerifiedEmail(token) });
   const memberLocation = { stableId, collection: 'members', id: userId };
 
   return runTransaction(async (transaction) => {

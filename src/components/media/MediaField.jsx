@@ -96,7 +96,7 @@ export function MediaField({ name, label, hint, maxCount, limitMessage, ...picke
         ))}
         {remainingCount > 0 && (
           <AddTile
-            label={pickerOptions.allowsVideo ? 'Add a photo or video' : 'Add a photo'}
+            label={pickerOptions.isVideoAllowed ? 'Add a photo or video' : 'Add a photo'}
             isPreparing={isPreparing}
             onPress={openPicker}
           />

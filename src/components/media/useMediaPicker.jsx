@@ -19,7 +19,7 @@ function describeErrors(errors) {
  * Offers the camera and the library, and passes up to `maxCount` drafts to `onPick`.
  * The caller renders `pickerSheet`. `extraAction` is one more entry of its menu.
  */
-export function useMediaPicker({ onPick, maxCount = 1, allowsVideo, extraAction, onPreparingChange }) {
+export function useMediaPicker({ onPick, maxCount = 1, isVideoAllowed, extraAction, onPreparingChange }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -30,7 +30,7 @@ export function useMediaPicker({ onPick, maxCount = 1, allowsVideo, extraAction,
     onPreparingChange?.(nextIsPreparing);
   }
 
-  async function pickFrom(source, kinds) {
+  async function pickFromSource(source, kinds) {
     reportPreparing(true);
     try {
       const { drafts, errors } = await dispatch(pickMedia({ source, kinds, maxCount }));
@@ -55,23 +55,23 @@ export function useMediaPicker({ onPick, maxCount = 1, allowsVideo, extraAction,
   }
 
   const actions = [
-    { title: 'Take a photo', icon: 'camera-outline', onPress: () => pickFrom('camera', ['photo']) },
-    allowsVideo && {
+    { title: 'Take a photo', icon: 'camera-outline', onPress: () => pickFromSource('camera', ['photo']) },
+    isVideoAllowed && {
       title: 'Record a video',
       icon: 'video-outline',
-      onPress: () => pickFrom('camera', ['video']),
+      onPress: () => pickFromSource('camera', ['video']),
     },
     {
       title: 'Choose from library',
       icon: 'image-multiple-outline',
-      onPress: () => pickFrom('library', allowsVideo ? ['photo', 'video'] : ['photo']),
+      onPress: () => pickFromSource('library', isVideoAllowed ? ['photo', 'video'] : ['photo']),
     },
     extraAction,
   ];
   const pickerSheet = (
     <ActionSheet
       isVisible={isSheetOpen}
-      title={allowsVideo ? 'Add a photo or video' : 'Add a photo'}
+      title={isVideoAllowed ? 'Add a photo or video' : 'Add a photo'}
       actions={actions}
       onClose={() => setIsSheetOpen(false)}
     />

@@ -10,7 +10,7 @@ import { LIGHT_COLORS as COLORS } from '../../theme/tokens';
 
 const STYLES = `
   .subtitle { margin-top: 4px; font-size: 17px; line-height: 24px; }
-  .facts { display: flex; flex-wrap: wrap; gap: 10px 32px; margin-top: 16px; padding: 12px 16px;
+  .attributes { display: flex; flex-wrap: wrap; gap: 10px 32px; margin-top: 16px; padding: 12px 16px;
     border-radius: 12px; background: ${COLORS.background}; }
   .tree { display: flex; gap: 5px; break-inside: avoid; }
   .generation { flex: 1; display: flex; flex-direction: column; gap: 5px; }
@@ -22,7 +22,7 @@ const STYLES = `
 const TEMPLATE = `{{> header}}
 <h1>{{name}}</h1>
 <p class="subtitle muted">{{shortPedigree}}</p>
-<div class="facts">{{#facts}}<div><div class="muted">{{label}}</div><b>{{value}}</b></div>{{/facts}}</div>
+<div class="attributes">{{#attributes}}<div><div class="muted">{{label}}</div><b>{{value}}</b></div>{{/attributes}}</div>
 <h2>Pedigree · sire above dam</h2>
 <div class="tree">
   {{#generations}}
@@ -56,7 +56,7 @@ export function buildHorseProfile({ horse, pedigree, tackItems, today }) {
   const view = {
     name: horse.name,
     shortPedigree: formatShortPedigree(horse),
-    facts: toRows([
+    attributes: toRows([
       ['Sex', formatSex(horse, today)],
       ['Born', horse.dateOfBirth ? formatDate(horse.dateOfBirth) : horse.birthYear],
       ['Age', formatAge(horse, today)],

@@ -7,7 +7,7 @@ import { QueuedBadge } from '../sync/QueuedBadge';
 import { Badge, Column, Row, Text, Touchable } from '../ui';
 import { CategoryBadge } from './CategoryBadge';
 import { SkipButton } from './SkipButton';
-import { TaskAdvice } from './TaskAdvice';
+import { TaskNotes } from './TaskNotes';
 import { TaskCheckbox } from './TaskCheckbox';
 import { TaskTitle } from './TaskTitle';
 import { useTaskSummary } from './useTaskSummary';
@@ -46,7 +46,7 @@ export const TaskRow = memo(function TaskRow({ task }) {
             <QueuedBadge recordId={task.id} />
           </Column>
         </Row>
-        <TaskAdvice task={task} />
+        <TaskNotes task={task} />
       </Touchable>
       {canSkip && (
         <Column style={styles.skip}>

@@ -24,7 +24,9 @@ export function useTaskSummary(task) {
   const membership = useSelector(selectMembership);
   const horsesText = useSelector((state) => selectHorsesText(state, task.horseIds));
   const assigneeName = useSelector((state) => task.assigneeId && selectMemberName(state, task.assigneeId));
-  const completerName = useSelector((state) => task.completedBy && selectMemberName(state, task.completedBy));
+  const completedByName = useSelector(
+    (state) => task.completedBy && selectMemberName(state, task.completedBy),
+  );
   const isTaskOverdue = isOverdue(task, clock);
 
   return {
@@ -32,7 +34,8 @@ export function useTaskSummary(task) {
     assigneeName,
     dueText: formatDue(task, clock),
     completionText:
-      completerName && `Done by ${getShortName(completerName)}, ${formatInstant(task.completedAt, clock)}`,
+      completedByName &&
+      `Done by ${getShortName(completedByName)}, ${formatInstant(task.completedAt, clock)}`,
     isOverdue: isTaskOverdue,
     canMove: canMoveTask(task, membership),
     canSkip: isTaskOverdue && task.recurrence !== 'none' && canEditTask(task, membership),

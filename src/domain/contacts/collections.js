@@ -1,10 +1,10 @@
-import { getManagerScope } from '../records/scopes';
+import { getOwnerScope } from '../records/scopes';
 import { CONTACT_TYPE_LABELS, contactSchema, MEMBER_CONTACT_TYPES } from './schema';
 
 export const contacts = {
   schema: contactSchema,
   getScope: (membership) =>
-    membership.role === 'member' ? [['type', 'in', MEMBER_CONTACT_TYPES]] : getManagerScope(membership),
+    membership.role === 'member' ? [['type', 'in', MEMBER_CONTACT_TYPES]] : getOwnerScope(membership),
   tombstoneFields: ['type'],
   getTitle: (contact) => contact.name,
   displayFields: {

@@ -19,7 +19,7 @@ export const contactFormSchema = z.object({
   horseIds: z.array(z.string()).max(2000, 'Link 2,000 horses or fewer.'),
 });
 
-/** The default `type` is one that only the manager can read. */
+/** The default `type` is one that only the owner can read. */
 export function toContactFormValues({ name, type = 'client', company, phone, email, notes, horseIds = [] }) {
   return {
     name: name ?? '',

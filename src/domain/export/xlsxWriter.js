@@ -52,14 +52,14 @@ export function createXlsxWriter(maxRowCount = EXCEL_MAX_ROW_COUNT) {
 
   /** Each of `rows` is a list of text, numbers and nulls. */
   function addRows(rows) {
-    const fittingRows = rows.slice(0, maxRowCount - sheet.rowCount);
+    const sheetRows = rows.slice(0, maxRowCount - sheet.rowCount);
     sheet.file.push(
-      strToU8(fittingRows.map((values, index) => buildRowXml(values, sheet.rowCount + index + 1)).join('')),
+      strToU8(sheetRows.map((values, index) => buildRowXml(values, sheet.rowCount + index + 1)).join('')),
     );
-    sheet.rowCount += fittingRows.length;
-    if (fittingRows.length < rows.length) {
+    sheet.rowCount += sheetRows.length;
+    if (sheetRows.length < rows.length) {
       openSheet(sheet.layout, sheet.partNumber + 1);
-      addRows(rows.slice(fittingRows.length));
+      addRows(rows.slice(sheetRows.length));
     }
   }
 

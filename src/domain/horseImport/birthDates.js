@@ -20,13 +20,13 @@ const MONTH_PATTERNS = [
   /^de[cz]/,
 ];
 const TIME_SUFFIX_PATTERN = /[t\s,]+\d{1,2}:\d\d.*$/;
-const NOISE_PATTERN = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b/g;
+const IGNORED_WORD_PATTERN = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b/g;
 const SPREADSHEET_EPOCH_DATE = '1899-12-30';
 
 function splitDateText(text) {
   const dateText = foldText(text)
     .replace(TIME_SUFFIX_PATTERN, '')
-    .replace(NOISE_PATTERN, '')
+    .replace(IGNORED_WORD_PATTERN, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   return dateText.match(/\d+|[a-z]+/g) ?? [];
@@ -57,8 +57,8 @@ function readThreeParts(parts, today) {
   }
   const dayFirst = buildDate({ day: first, month: findMonth(second) || second, year: third }, today);
   const monthFirst = buildDate({ month: findMonth(first) || first, day: second, year: third }, today);
-  const isOrderEvident = parts.some(findMonth) || dayFirst === monthFirst;
-  return isOrderEvident ? { date: dayFirst ?? monthFirst } : { dayFirst, monthFirst };
+  const isOrderUnambiguous = parts.some(findMonth) || dayFirst === monthFirst;
+  return isOrderUnambiguous ? { date: dayFirst ?? monthFirst } : { dayFirst, monthFirst };
 }
 
 /**
@@ -90,7 +90,7 @@ export function detectDateOrder(texts) {
   return hasDayFirst ? 'dayFirst' : 'monthFirst';
 }
 
-function askDateOrder(text, reading) {
+function buildDateOrderQuestion(text, reading) {
   const [firstMonth, secondMonth] = [reading.dayFirst, reading.monthFirst]
     .sort()
     .map((date) => formatDate(date, 'MMMM'));
@@ -103,7 +103,7 @@ export function parseBirth(text, { today, answers, dateOrder }) {
   const reading = readBirthText(text, today);
   const order = dateOrder ?? answers.dateOrder;
   if (reading.dayFirst && reading.monthFirst && !order) {
-    return askDateOrder(text, reading);
+    return buildDateOrderQuestion(text, reading);
   }
   const date = reading.date ?? reading[order] ?? reading.dayFirst ?? reading.monthFirst;
   const year = date ? getYear(date) : reading.year;

@@ -2,7 +2,7 @@ import { groupByKey } from '../arrays';
 import { getBirthYear } from '../horses/age';
 import { toSearchKey } from '../text/search';
 
-// Different horses share names, so a name matches only while none of these facts differs.
+// Different horses share names, so a name matches only while none of these values differs.
 const IDENTITY_GETTERS = [
   (horse) => horse.microchip,
   (horse) => getBirthYear(horse),
@@ -11,9 +11,12 @@ const IDENTITY_GETTERS = [
   (horse) => horse.damName && toSearchKey(horse.damName),
 ];
 
-function isCompatible(horse, namesake) {
+function isCompatible(horse, otherHorse) {
   return IDENTITY_GETTERS.every(
-    (getFact) => !getFact(horse) || !getFact(namesake) || getFact(horse) === getFact(namesake),
+    (getIdentityValue) =>
+      !getIdentityValue(horse) ||
+      !getIdentityValue(otherHorse) ||
+      getIdentityValue(horse) === getIdentityValue(otherHorse),
   );
 }
 
@@ -23,8 +26,10 @@ export function separateExistingHorses(importedHorses, stableHorses) {
   const horsesByName = groupByKey(stableHorses, ({ name }) => toSearchKey(name));
 
   function isExisting(horse) {
-    const namesakes = horsesByName.get(toSearchKey(horse.name)) ?? [];
-    return microchips.has(horse.microchip) || namesakes.some((namesake) => isCompatible(horse, namesake));
+    const sameNameHorses = horsesByName.get(toSearchKey(horse.name)) ?? [];
+    return (
+      microchips.has(horse.microchip) || sameNameHorses.some((otherHorse) => isCompatible(horse, otherHorse))
+    );
   }
 
   const groups = groupByKey(importedHorses, isExisting);

@@ -4,7 +4,7 @@ export const EMPTY_HORSE_FILTERS = { sex: null, status: null, tag: null };
 
 /** Precomputes what sorting, searching and filtering need from `horse`. */
 export function buildHorseEntry(horse) {
-  // The id keeps the keys of namesakes distinct.
+  // The id keeps the keys of equal names distinct.
   const sortKey = `${toSortKey(horse.name)}\n${horse.id}`;
   return {
     horse,

@@ -1,5 +1,5 @@
 // A scope decides who may see a photo or video: "horse:{horseId}", "listing:{listingId}" or "stable".
-import { canReadHorse, isManager, isStaff } from '../team/roles';
+import { canReadHorse, isOwner, isStaff } from '../team/roles';
 
 export const SCOPE_PATTERN = /^(stable|(horse|listing):[\w-]{1,128})$/;
 
@@ -17,5 +17,5 @@ export function canAccessScope(membership, scope) {
   if (horseId) {
     return canReadHorse(membership, horseId);
   }
-  return listingId ? isManager(membership) : isStaff(membership);
+  return listingId ? isOwner(membership) : isStaff(membership);
 }

@@ -52,7 +52,7 @@ function resolveChange(change, serverRecord, mutationId) {
   return change.isOptional ? 'skip' : 'conflict';
 }
 
-function isAlreadyAchieved(change, serverRecord, mutationId) {
+function isAlreadyApplied(change, serverRecord, mutationId) {
   if (serverRecord?.mutationIds.includes(mutationId)) {
     return true;
   }
@@ -71,12 +71,12 @@ function refreshChange(change, serverRecords) {
  * Returns `{ change, serverRecord, action }` per change.
  */
 export function resolveMutation(mutation, serverRecords) {
-  const isSettled = mutation.changes.some((change, index) =>
-    isAlreadyAchieved(change, serverRecords[index], mutation.id),
+  const isApplied = mutation.changes.some((change, index) =>
+    isAlreadyApplied(change, serverRecords[index], mutation.id),
   );
   return mutation.changes.map((queuedChange, index) => {
     const serverRecord = serverRecords[index];
-    const change = isSettled ? null : refreshChange(queuedChange, serverRecords);
+    const change = isApplied ? null : refreshChange(queuedChange, serverRecords);
     return change
       ? { change, serverRecord, action: resolveChange(change, serverRecord, mutation.id) }
       : { change: queuedChange, serverRecord, action: 'skip' };

@@ -1,6 +1,6 @@
 // A notification is `{ stableId, type, recordId, recordVersion, horseId, actorId, title, body, read, createdAt }`.
 import { canReadChannel, getChannel } from '../chat/channels';
-import { isManager, isStaff } from '../team/roles';
+import { isOwner, isStaff } from '../team/roles';
 
 export const ANDROID_CHANNEL_ID = 'activity';
 
@@ -23,7 +23,7 @@ export const NOTIFICATION_TYPES = {
   },
   enquiry: {
     collection: 'enquiries',
-    canRead: isManager,
+    canRead: isOwner,
     getRoute: ({ recordId }) => ({ name: 'EnquiryDetail', params: { enquiryId: recordId } }),
   },
 };

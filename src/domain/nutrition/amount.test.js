@@ -14,11 +14,11 @@ test.each([
   expect(parseAmount(text)).toEqual({ value: expected });
 });
 
-test.each(['0', '0.0001', '-1', '1/0', '11/2', '1e3', '2 kg', 'half'])('parseAmount refuses "%s"', (text) => {
+test.each(['0', '0.0001', '-1', '1/0', '11/2', '1e3', '2 kg', 'half'])('parseAmount rejects "%s"', (text) => {
   expect(parseAmount(text)).toEqual({ error: 'Enter an amount above 0, such as 2, 0.5 or 1/2.' });
 });
 
-test('parseAmount refuses a comma that could separate thousands', () => {
+test('parseAmount rejects a comma that could separate thousands', () => {
   expect(parseAmount('1,500').error).toBe('Write 1500 or 1.5, so that it can’t be misread.');
 });
 

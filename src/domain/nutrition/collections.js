@@ -21,10 +21,10 @@ function describeDuplicateLog(log, { userId, timeZone, getRecordTitle }) {
   if (log.givenBy === userId) {
     return null;
   }
-  const giverName = getShortName(getRecordTitle('members', log.givenBy));
+  const authorName = getShortName(getRecordTitle('members', log.givenBy));
   const horseName = getRecordTitle('horses', log.horseId);
   const clockTime = toClockTime(log.givenAt, timeZone);
-  return `${giverName} had already given ${log.product} to ${horseName} at ${clockTime}. ${horseName} may have had it twice.`;
+  return `${authorName} had already given ${log.product} to ${horseName} at ${clockTime}. ${horseName} may have had it twice.`;
 }
 
 export const feedPlanItems = {

@@ -17,7 +17,7 @@ export function listCopyableItems(items, startDate) {
   return items.filter((item) => !item.isMedication && !hasItemEnded(item, startDate));
 }
 
-function buildEnding(item, endDate) {
+function buildEndDateChange(item, endDate) {
   return item.startDate > endDate
     ? buildDelete('feedPlanItems', item)
     : buildUpdate('feedPlanItems', item, { endDate });
@@ -52,6 +52,6 @@ export function buildPlanCopyChanges({
     }));
   return [
     ...copies.map((fields) => buildCreate('feedPlanItems', createId(), fields)),
-    ...replacedItems.map((item) => buildEnding(item, addCalendarDays(startDate, -1))),
+    ...replacedItems.map((item) => buildEndDateChange(item, addCalendarDays(startDate, -1))),
   ];
 }

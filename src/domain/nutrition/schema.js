@@ -47,7 +47,7 @@ export const feedLogSchema = rationSchema.extend({
   givenAt: instantSchema,
 });
 
-/** One log per item and date: a second tick, on any phone, writes to the same document. */
+/** One log per item and date: a second create, on any phone, writes to the same document. */
 export function getFeedLogId(feedPlanItemId, date) {
   return `${feedPlanItemId}_${date}`;
 }

@@ -36,7 +36,7 @@ describe('buildPedigree', () => {
     );
   });
 
-  test('the stored copies stand in for a parent that is deleted or not shared', () => {
+  test('the stored copies replace a parent that is deleted or not shared', () => {
     expect(buildPedigree(juniper, createLookup())).toMatchObject({
       d: { name: 'Bella', horseId: null },
       ds: { name: 'Cardento' },
@@ -176,7 +176,7 @@ describe('listRepeatedAncestors', () => {
 
   test.each([
     [
-      'namesakes with different sires',
+      'equal names with different sires',
       { damsireName: 'Lord', ancestorNames: { ss: 'Lord', sss: 'Ladykiller', dss: 'Darco' } },
     ],
     ['a sire and a dam of one name', { ancestorNames: { sss: 'Sunny', ddd: 'Sunny' } }],

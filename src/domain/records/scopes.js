@@ -1,7 +1,7 @@
 // A scope is the part of a collection that a membership may read: null for all of it, or a list of
 // filters, each of which becomes one query that the rules can prove.
 import { splitIntoChunks } from '../arrays';
-import { isManager, isStaff } from '../team/roles';
+import { isOwner, isStaff } from '../team/roles';
 
 const MAX_IN_FILTER_VALUES = 30;
 
@@ -17,6 +17,6 @@ export function getSharedHorseScope(membership, fields = ['horseId']) {
   return fields.flatMap((field) => idChunks.map((horseIds) => [field, 'in', horseIds]));
 }
 
-export function getManagerScope(membership) {
-  return isManager(membership) ? FULL_SCOPE : EMPTY_SCOPE;
+export function getOwnerScope(membership) {
+  return isOwner(membership) ? FULL_SCOPE : EMPTY_SCOPE;
 }

@@ -1,11 +1,11 @@
-import { getManagerScope } from '../records/scopes';
+import { getOwnerScope } from '../records/scopes';
 import { formatCount } from '../text/format';
 import { formatPrice } from './price';
 import { enquirySchema, LISTING_STATUS_LABELS, saleListingSchema } from './schema';
 
 export const saleListings = {
   schema: saleListingSchema,
-  getScope: getManagerScope,
+  getScope: getOwnerScope,
   tombstoneFields: ['horseId'],
   getTitle: () => 'this listing',
   displayFields: {
@@ -26,7 +26,7 @@ export const saleListings = {
 
 export const enquiries = {
   schema: enquirySchema,
-  getScope: getManagerScope,
+  getScope: getOwnerScope,
   tombstoneFields: ['listingId'],
   partitionField: 'listingId',
   getTitle: (enquiry) => `the enquiry from ${enquiry.name}`,

@@ -49,7 +49,7 @@ export function buildSlug(horseName, randomPart) {
   return [...(words ?? ['horse']), randomPart].join('-');
 }
 
-/** Returns the price as the manager sees it, including one that buyers must ask for, or null. */
+/** Returns the price as the owner sees it, including one that buyers must ask for, or null. */
 export function formatListingPrice({ price, currency, priceOnRequest }) {
   if (price === null) {
     return priceOnRequest ? 'Price on request' : null;
@@ -62,7 +62,7 @@ function formatListedDays(publishedAt, { today, timeZone }) {
   return dayCount > 0 ? `listed ${formatCount(dayCount, 'day')}` : 'listed today';
 }
 
-/** Returns "€48,000 · listed 12 days", "£22,500 · 4 enquiries" or "Add a price to publish". */
+/** Returns "€48,000 · listed 12 days", "£22,500 · 4 enquiries" or "Needs a price to publish". */
 export function formatListingSummary({ listing, mediaList, enquiryCount, today, timeZone }) {
   const priceText = formatListingPrice(listing);
   if (listing.status === 'published') {

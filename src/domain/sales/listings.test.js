@@ -52,7 +52,7 @@ describe('buildPublicListing', () => {
   }
 
   test('the age comes with the year of birth', () => {
-    expect(buildPage().facts[0]).toEqual({ label: 'Born 2018', value: '8 years' });
+    expect(buildPage().attributes[0]).toEqual({ label: 'Born 2018', value: '8 years' });
   });
 
   test('registration numbers are private by default', () => {

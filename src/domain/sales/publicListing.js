@@ -12,7 +12,7 @@ function formatLongAge({ yearCount, monthCount }) {
   return monthCount > 0 ? formatCount(monthCount, 'month') : 'Foal';
 }
 
-function listFacts({ listing, horse, today }) {
+function listAttributes({ listing, horse, today }) {
   const age = getAge(horse, today);
   const heightCm = listing.showHeight && horse.heightCm;
   return [
@@ -46,7 +46,7 @@ export function buildPublicListing({ listing, horse, pedigree, stableName, today
     horseName: horse.name,
     isSold,
     priceText: isPricePublic ? formatPrice(listing.price, listing.currency) : 'On request',
-    facts: listFacts({ listing, horse, today }),
+    attributes: listAttributes({ listing, horse, today }),
     description: listing.description,
     pedigree: publicPedigree,
     shortPedigree:

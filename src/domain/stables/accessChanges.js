@@ -1,4 +1,4 @@
-import { isManager, isStaff } from '../team/roles';
+import { isOwner, isStaff } from '../team/roles';
 import { formatCount } from '../text/format';
 
 /**
@@ -10,7 +10,7 @@ export function describeAccessLoss({ previousMembership, membership, stableName 
     return `You’re no longer a member of ${stableName}. Its records have been removed from this phone.`;
   }
   if (isStaff(membership)) {
-    return isManager(previousMembership) && !isManager(membership)
+    return isOwner(previousMembership) && !isOwner(membership)
       ? `You no longer manage ${stableName}, so its sales and clients have been removed from this phone.`
       : null;
   }

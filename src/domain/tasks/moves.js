@@ -20,7 +20,7 @@ function buildCompletion(task, fields, { nextTask, membership, timeZone, now }) 
   ];
 }
 
-function isUntouched(nextTask, task, timeZone) {
+function isUnmodified(nextTask, task, timeZone) {
   return isEqual(getContent(nextTask), {
     ...getNextTaskFields(task, timeZone),
     sortIndex: nextTask.sortIndex,
@@ -29,7 +29,7 @@ function isUntouched(nextTask, task, timeZone) {
 
 function buildReopening(task, fields, { nextTask, timeZone }) {
   const update = buildUpdate('tasks', task, { ...fields, completedAt: null, completedBy: null });
-  return isLiveRecord(nextTask) && isUntouched(nextTask, task, timeZone)
+  return isLiveRecord(nextTask) && isUnmodified(nextTask, task, timeZone)
     ? [update, markOptional(buildDelete('tasks', nextTask))]
     : [update];
 }

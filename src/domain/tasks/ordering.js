@@ -48,9 +48,9 @@ function assignSortIndexes(orderedTasks, movedIndex, canMove) {
     const tasks = orderedTasks.slice(startIndex, endIndex);
     const sortIndexes = spreadIndexes(tasks, lowerTask?.sortIndex, upperTask?.sortIndex);
     const minGap = tasks.length === 1 ? 0 : MIN_RESPACED_GAP;
-    const hasRoom = isAscending([lowerTask?.sortIndex, ...sortIndexes, upperTask?.sortIndex], minGap);
+    const isGapSufficient = isAscending([lowerTask?.sortIndex, ...sortIndexes, upperTask?.sortIndex], minGap);
     const [lowerCount, upperCount] = [lowerTask, upperTask].map((task) => (task && canMove(task) ? 1 : 0));
-    return hasRoom || lowerCount + upperCount === 0
+    return isGapSufficient || lowerCount + upperCount === 0
       ? tasks.map((task, index) => ({ task, sortIndex: sortIndexes[index] }))
       : assignRange(startIndex - lowerCount, endIndex + upperCount);
   }

@@ -1,9 +1,9 @@
 // These predicates mirror the tasks block of firestore.rules.
-import { isManager, isStaff } from '../team/roles';
+import { isOwner, isStaff } from '../team/roles';
 
 export function canMoveTask(task, membership) {
   return (
-    isManager(membership) ||
+    isOwner(membership) ||
     task.assigneeId === membership?.userId ||
     (task.assigneeId === null && isStaff(membership))
   );

@@ -1,4 +1,4 @@
-import { FULL_SCOPE, getManagerScope } from '../records/scopes';
+import { FULL_SCOPE, getOwnerScope } from '../records/scopes';
 import { invitationSchema, memberSchema } from './schema';
 
 export const members = {
@@ -10,7 +10,7 @@ export const members = {
 
 export const invitations = {
   schema: invitationSchema,
-  getScope: getManagerScope,
+  getScope: getOwnerScope,
   tombstoneFields: [],
   hasDeterministicIds: true,
   getTitle: (invitation) => invitation.inviteEmail,

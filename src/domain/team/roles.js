@@ -1,6 +1,6 @@
 export const ROLE_LABELS = { owner: 'Owner', member: 'Member', limited: 'Limited' };
 
-/** The role "owner" changes hands only through a transfer. */
+/** The role "owner" is assigned only through a transfer. */
 export const ASSIGNABLE_ROLES = ['member', 'limited'];
 
 export const ROLE_DESCRIPTIONS = {
@@ -9,12 +9,12 @@ export const ROLE_DESCRIPTIONS = {
   limited: 'Vets and farriers: shared horses and own tasks only.',
 };
 
-export function isManager(membership) {
+export function isOwner(membership) {
   return membership?.role === 'owner';
 }
 
 export function isStaff(membership) {
-  return isManager(membership) || membership?.role === 'member';
+  return isOwner(membership) || membership?.role === 'member';
 }
 
 export function canReadHorse(membership, horseId) {

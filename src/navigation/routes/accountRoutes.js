@@ -1,4 +1,4 @@
-import { isManager } from '../../domain/team/roles';
+import { isOwner } from '../../domain/team/roles';
 import { CreateStableScreen } from '../../screens/auth/CreateStableScreen';
 import { LoadingScreen } from '../../screens/auth/LoadingScreen';
 import { PasswordResetScreen } from '../../screens/auth/PasswordResetScreen';
@@ -34,6 +34,6 @@ export const NO_STABLE_ROUTES = [{ name: 'CreateStable', component: CreateStable
 export const ACCOUNT_ROUTES = [
   ...USER_ROUTES,
   { name: 'AddStable', component: AddStableScreen, isModal: true },
-  { name: 'StableEdit', component: StableEditScreen, isModal: true, isAllowed: isManager },
-  { name: 'DeleteStable', component: DeleteStableScreen, isModal: true, isAllowed: isManager },
+  { name: 'StableEdit', component: StableEditScreen, isModal: true, isAllowed: isOwner },
+  { name: 'DeleteStable', component: DeleteStableScreen, isModal: true, isAllowed: isOwner },
 ];

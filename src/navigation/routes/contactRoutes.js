@@ -1,4 +1,4 @@
-import { isManager, isStaff } from '../../domain/team/roles';
+import { isOwner, isStaff } from '../../domain/team/roles';
 import { ContactDetailScreen } from '../../screens/contacts/ContactDetailScreen';
 import { ContactEditScreen } from '../../screens/contacts/ContactEditScreen';
 import { ContactsScreen } from '../../screens/contacts/ContactsScreen';
@@ -7,6 +7,6 @@ import { ContactImportScreen } from '../../screens/contacts/import/ContactImport
 export const CONTACT_ROUTES = [
   { name: 'Contacts', component: ContactsScreen, isAllowed: isStaff },
   { name: 'ContactDetail', component: ContactDetailScreen, isAllowed: isStaff },
-  { name: 'ContactEdit', component: ContactEditScreen, isModal: true, isAllowed: isManager },
-  { name: 'ContactImport', component: ContactImportScreen, isAllowed: isManager },
+  { name: 'ContactEdit', component: ContactEditScreen, isModal: true, isAllowed: isOwner },
+  { name: 'ContactImport', component: ContactImportScreen, isAllowed: isOwner },
 ];

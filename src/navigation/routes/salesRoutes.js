@@ -1,4 +1,4 @@
-import { isManager } from '../../domain/team/roles';
+import { isOwner } from '../../domain/team/roles';
 import { ListingDetailScreen } from '../../screens/sales/detail/ListingDetailScreen';
 import { ListingEditScreen } from '../../screens/sales/edit/ListingEditScreen';
 import { EnquiryDetailScreen } from '../../screens/sales/EnquiryDetailScreen';
@@ -6,9 +6,9 @@ import { ListingPreviewScreen } from '../../screens/sales/ListingPreviewScreen';
 import { SalesScreen } from '../../screens/sales/SalesScreen';
 
 export const SALES_ROUTES = [
-  { name: 'Sales', component: SalesScreen, isAllowed: isManager },
-  { name: 'ListingDetail', component: ListingDetailScreen, isAllowed: isManager },
-  { name: 'ListingEdit', component: ListingEditScreen, isModal: true, isAllowed: isManager },
-  { name: 'ListingPreview', component: ListingPreviewScreen, isModal: true, isAllowed: isManager },
-  { name: 'EnquiryDetail', component: EnquiryDetailScreen, isAllowed: isManager },
+  { name: 'Sales', component: SalesScreen, isAllowed: isOwner },
+  { name: 'ListingDetail', component: ListingDetailScreen, isAllowed: isOwner },
+  { name: 'ListingEdit', component: ListingEditScreen, isModal: true, isAllowed: isOwner },
+  { name: 'ListingPreview', component: ListingPreviewScreen, isModal: true, isAllowed: isOwner },
+  { name: 'EnquiryDetail', component: EnquiryDetailScreen, isAllowed: isOwner },
 ];

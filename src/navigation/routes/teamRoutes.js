@@ -1,4 +1,4 @@
-import { isManager } from '../../domain/team/roles';
+import { isOwner } from '../../domain/team/roles';
 import { InviteMemberScreen } from '../../screens/team/InviteMemberScreen';
 import { MemberDetailScreen } from '../../screens/team/MemberDetailScreen';
 import { MemberEditScreen } from '../../screens/team/MemberEditScreen';
@@ -6,7 +6,7 @@ import { TeamScreen } from '../../screens/team/TeamScreen';
 
 export const TEAM_ROUTES = [
   { name: 'Team', component: TeamScreen },
-  { name: 'InviteMember', component: InviteMemberScreen, isModal: true, isAllowed: isManager },
-  { name: 'MemberDetail', component: MemberDetailScreen, isAllowed: isManager },
-  { name: 'MemberEdit', component: MemberEditScreen, isModal: true, isAllowed: isManager },
+  { name: 'InviteMember', component: InviteMemberScreen, isModal: true, isAllowed: isOwner },
+  { name: 'MemberDetail', component: MemberDetailScreen, isAllowed: isOwner },
+  { name: 'MemberEdit', component: MemberEditScreen, isModal: true, isAllowed: isOwner },
 ];

@@ -6,7 +6,7 @@ import { Column, Logo, Row, Screen, Text } from '../../components/ui';
 import { createStyles, useTheme } from '../../theme/theme';
 
 // Keeps the submit button under the focused field above the keyboard.
-const KEYBOARD_CLEARANCE = 110;
+const KEYBOARD_BOTTOM_OFFSET = 110;
 
 function Hills({ height }) {
   const { colors } = useTheme();
@@ -29,7 +29,7 @@ export function AuthLayout({ title, message, isCompact, children }) {
   return (
     <Screen isFullWidth hasTopInset={false}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={KEYBOARD_BOTTOM_OFFSET}
         bounces={false}
         keyboardShouldPersistTaps="handled"
       >

@@ -38,7 +38,7 @@ function GestationProgress({ details, today }) {
   );
 }
 
-/** Where a mare stands in the cycle of `details`. */
+/** The status of the cycle in `details`. */
 export function CycleSummary({ details, onPress }) {
   const { cycle } = details;
   const today = useToday();

@@ -8,7 +8,7 @@ import { getChannelHorseId } from '../../domain/chat/channels';
 import { selectChannelSummary, selectIsChannelUnread } from '../../store/chat/selectors';
 import { selectChannelName, selectChannelPreview } from '../../store/chat/textSelectors';
 
-const PICTURE_SIZE = 52;
+const IMAGE_SIZE = 52;
 
 export const ChannelRow = memo(function ChannelRow({ channel }) {
   const navigation = useNavigation();
@@ -25,9 +25,9 @@ export const ChannelRow = memo(function ChannelRow({ channel }) {
       subtitle={preview}
       leading={
         horseId ? (
-          <HorseThumbnail horseId={horseId} size={PICTURE_SIZE} />
+          <HorseThumbnail horseId={horseId} size={IMAGE_SIZE} />
         ) : (
-          <IconTile icon="barn" size={PICTURE_SIZE} />
+          <IconTile icon="barn" size={IMAGE_SIZE} />
         )
       }
       receivedAt={lastMessageAt}

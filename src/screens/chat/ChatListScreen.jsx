@@ -25,7 +25,7 @@ import { ChannelRow } from './ChannelRow';
 
 const renderItem = ({ id }) => <ChannelRow channel={id} />;
 
-function NoThreads({ hasHorses, onChooseHorse }) {
+function ThreadsEmptyState({ hasHorses, onChooseHorse }) {
   const isStaff = useSelector(selectIsStaff);
   return (
     <EmptyState
@@ -73,7 +73,7 @@ export function ChatListScreen({ navigation }) {
           sections={sections}
           ListHeaderComponent={PushPrompt}
           ListFooterComponent={
-            summaries.length === 0 && <NoThreads hasHorses={hasHorses} onChooseHorse={openPicker} />
+            summaries.length === 0 && <ThreadsEmptyState hasHorses={hasHorses} onChooseHorse={openPicker} />
           }
         />
       ) : (

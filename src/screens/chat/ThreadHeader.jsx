@@ -27,7 +27,7 @@ export function ThreadHeader({ channel }) {
           label="Open the horse’s profile"
           onPress={() => navigation.navigate('HorseDetail', { horseId })}
         >
-          <View style={styles.picture}>
+          <View style={styles.image}>
             <HorseThumbnail horseId={horseId} size={SIZES.touchTarget} />
           </View>
         </IconButton>
@@ -38,4 +38,4 @@ export function ThreadHeader({ channel }) {
   );
 }
 
-const styles = StyleSheet.create({ picture: { overflow: 'hidden', borderRadius: RADII.full } });
+const styles = StyleSheet.create({ image: { overflow: 'hidden', borderRadius: RADII.full } });

@@ -21,7 +21,7 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { CONTACT_TYPE_LABELS } from '../../domain/contacts/schema';
 import { selectContact } from '../../store/contacts/selectors';
 import { deleteContact } from '../../store/contacts/thunks';
-import { selectIsManager } from '../../store/session/selectors';
+import { selectIsOwner } from '../../store/session/selectors';
 import { ContactActions } from './ContactActions';
 
 const TONE_BY_TYPE = {
@@ -36,7 +36,7 @@ export function ContactDetailScreen({ navigation, route }) {
   const { contactId } = route.params;
   const dispatch = useDispatch();
   const contact = useSelector((state) => selectContact(state, contactId));
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
 
   if (!contact) {
     return <UnavailableScreen recordName="contact" />;
@@ -51,7 +51,7 @@ export function ContactDetailScreen({ navigation, route }) {
   return (
     <Screen background={<WaveBackground />}>
       <NavigationBar>
-        {isManager && (
+        {isOwner && (
           <IconButton
             icon="pencil-outline"
             label="Edit contact"
@@ -85,7 +85,7 @@ export function ContactDetailScreen({ navigation, route }) {
           </Section>
         )}
         <LinkedHorses title="Linked horses" horseIds={horseIds} />
-        {isManager && (
+        {isOwner && (
           <ConfirmButton
             title="Delete contact"
             icon="trash-can-outline"

@@ -19,7 +19,7 @@ import { searchContactEntries } from '../../domain/contacts/search';
 import { formatCount } from '../../domain/text/format';
 import { selectContactEntries } from '../../store/contacts/selectors';
 import { selectIsLoaded } from '../../store/records/selectors';
-import { selectIsManager } from '../../store/session/selectors';
+import { selectIsOwner } from '../../store/session/selectors';
 import { ContactRow } from './ContactRow';
 
 // The vet and the farrier come first, because they are needed in a hurry.
@@ -60,9 +60,9 @@ function ContactList({ entries }) {
   );
 }
 
-function NoContacts() {
+function ContactsEmptyState() {
   const navigation = useNavigation();
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const isLoaded = useSelector((state) => selectIsLoaded(state, 'contacts'));
 
   if (!isLoaded) {
@@ -72,7 +72,7 @@ function NoContacts() {
       </ScreenBlock>
     );
   }
-  if (!isManager) {
+  if (!isOwner) {
     return (
       <EmptyState
         title="No contacts yet"
@@ -95,7 +95,7 @@ function NoContacts() {
 export function ContactsScreen({ navigation }) {
   const entries = useSelector(selectContactEntries);
   const hasContacts = entries.length > 0;
-  const hasListActions = useSelector(selectIsManager) && hasContacts;
+  const hasListActions = useSelector(selectIsOwner) && hasContacts;
 
   return (
     <Screen>
@@ -111,7 +111,7 @@ export function ContactsScreen({ navigation }) {
       </NavigationBar>
       <ScreenHeader title="Contacts" subtitle={hasContacts && formatCount(entries.length, 'contact')} />
       <SyncBanner />
-      {hasContacts ? <ContactList entries={entries} /> : <NoContacts />}
+      {hasContacts ? <ContactList entries={entries} /> : <ContactsEmptyState />}
       {hasListActions && (
         <FloatingButton label="Add a contact" onPress={() => navigation.navigate('ContactEdit')} />
       )}

@@ -14,7 +14,7 @@ export function InvitationCard({ invitation }) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const expiry = useClock((now) => describeExpiry(invitation, now));
-  const [accept, isAccepting] = useAsyncAction(() => dispatch(acceptInvitation(stableId)));
+  const [runAccept, isAccepting] = useAsyncAction(() => dispatch(acceptInvitation(stableId)));
 
   return (
     <Column gap="md">
@@ -34,7 +34,7 @@ export function InvitationCard({ invitation }) {
           }
         />
       </CardList>
-      <Button title="Accept" isLoading={isAccepting} isDisabled={!isOnline} onPress={accept} />
+      <Button title="Accept" isLoading={isAccepting} isDisabled={!isOnline} onPress={runAccept} />
       <ConfirmButton
         title="Decline"
         variant="secondary"

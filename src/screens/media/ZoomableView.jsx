@@ -8,11 +8,11 @@ const TAP_SCALE = 2.5;
 const MAX_SCALE = 5;
 const MIN_ZOOMED_SCALE = 1.05;
 
-/** Keeps `offset` within what a view of `length` overhangs at `scale`. */
+/** Keeps `offset` within the overflow of a view of `length` at `scale`. */
 function clampOffset(offset, length, scale) {
   'worklet';
-  const overhang = (length * (scale - 1)) / 2;
-  return clamp(offset, -overhang, overhang);
+  const maxOffset = (length * (scale - 1)) / 2;
+  return clamp(offset, -maxOffset, maxOffset);
 }
 
 /** Zooms `children` with a pinch, a double tap or `isZoomed`, and pans them while zoomed. */

@@ -13,7 +13,7 @@ import { NotificationRow } from './NotificationRow';
 
 const renderItem = (notification) => <NotificationRow notification={notification} />;
 
-function NoNotifications() {
+function NotificationsEmptyState() {
   return useSelector(selectAreNotificationsLoaded) ? (
     <EmptyState
       isInline
@@ -51,7 +51,7 @@ export function NotificationsScreen() {
       <GroupedList
         sections={sections}
         ListHeaderComponent={PushPrompt}
-        ListEmptyComponent={NoNotifications}
+        ListEmptyComponent={NotificationsEmptyState}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useToday } from '../../hooks/useClock';
 import { FeedPlan } from './plan/FeedPlan';
 import { FeedRound } from './round/FeedRound';
 
-/** Route params: `{ mode?, slot?, openedAt? }`. A new `openedAt` restarts the round, at `slot` if it is given. */
+/** Route parameters: `{ mode?, slot?, openedAt? }`. A new `openedAt` restarts the round, at `slot` if it is given. */
 export function NutritionBoardScreen({ navigation, route }) {
   const { mode = 'today', slot, openedAt } = route.params ?? {};
   const today = useToday();

@@ -13,7 +13,7 @@ import { formatRelativeDate } from '../../domain/time/format';
 import { useFetchedRecords } from '../../hooks/useFetchedRecords';
 import { selectFeedLogs } from '../../store/nutrition/selectors';
 import { selectStableId } from '../../store/session/selectors';
-import { useGiverText } from './useGiverText';
+import { useGivenByText } from './useGivenByText';
 
 const RECENT_DAY_COUNT = 7;
 
@@ -23,7 +23,7 @@ function SlotLogs({ slot, logs }) {
       <Row gap="sm" justify="space-between" isWrapping>
         <Text variant="bodyStrong">{FEED_SLOT_LABELS[slot]}</Text>
         <Text variant="caption" color="textMuted">
-          {useGiverText(logs)}
+          {useGivenByText(logs)}
         </Text>
       </Row>
       <Text variant="caption">{logs.map((log) => `${formatQuantity(log)} ${log.product}`).join(', ')}</Text>

@@ -7,7 +7,7 @@ import { EnquiryRow } from './EnquiryRow';
 
 const MAX_ROW_COUNT = 3;
 
-/** The unread enquiries, on Today. Only the manager's phone holds any. */
+/** The unread enquiries, on Today. Only the owner's phone holds any. */
 export function EnquiriesCard() {
   const navigation = useNavigation();
   const enquiries = useSelector(selectUnreadEnquiries);
@@ -24,7 +24,7 @@ export function EnquiriesCard() {
         onAction={() => navigation.navigate('Sales')}
       />
       {enquiries.slice(0, MAX_ROW_COUNT).map((enquiry) => (
-        <EnquiryRow key={enquiry.id} enquiry={enquiry} showsHorse />
+        <EnquiryRow key={enquiry.id} enquiry={enquiry} hasHorseName />
       ))}
     </CardList>
   );

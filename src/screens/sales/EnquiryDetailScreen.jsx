@@ -41,7 +41,7 @@ function EnquiryDetail({ enquiry }) {
     dispatch(setEnquiryRead(enquiry.id, true));
   }, [dispatch, enquiry.id]);
 
-  function dispatchAndLeave(action) {
+  function dispatchAndGoBack(action) {
     navigation.goBack();
     dispatch(action);
   }
@@ -76,7 +76,7 @@ function EnquiryDetail({ enquiry }) {
             title="Mark unread"
             leading={<Icon name="email-outline" size={22} color="primary" />}
             hasChevron={false}
-            onPress={() => dispatchAndLeave(setEnquiryRead(enquiry.id, false))}
+            onPress={() => dispatchAndGoBack(setEnquiryRead(enquiry.id, false))}
           />
           <ListRow
             title="Delete enquiry"
@@ -93,7 +93,7 @@ function EnquiryDetail({ enquiry }) {
         message={`The message and email address from ${enquiry.name} will be deleted.`}
         confirmTitle="Delete"
         isDestructive
-        onConfirm={() => dispatchAndLeave(deleteEnquiry(enquiry))}
+        onConfirm={() => dispatchAndGoBack(deleteEnquiry(enquiry))}
         onClose={() => setIsDeleteDialogOpen(false)}
       />
     </Screen>

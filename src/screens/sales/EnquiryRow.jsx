@@ -9,12 +9,12 @@ import { selectHorseName } from '../../store/horses/selectors';
 import { selectListing } from '../../store/sales/selectors';
 import { createStyles } from '../../theme/theme';
 
-/** A row of a `CardList`. `showsHorse` is for a list that mixes listings. */
-export const EnquiryRow = memo(function EnquiryRow({ enquiry, showsHorse }) {
+/** A row of a `CardList`. `hasHorseName` is for a list that mixes listings. */
+export const EnquiryRow = memo(function EnquiryRow({ enquiry, hasHorseName }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const horseName = useSelector(
-    (state) => showsHorse && selectHorseName(state, selectListing(state, enquiry.listingId)?.horseId),
+    (state) => hasHorseName && selectHorseName(state, selectListing(state, enquiry.listingId)?.horseId),
   );
 
   return (

@@ -64,12 +64,12 @@ function Gallery({ mediaList, onOpen }) {
   );
 }
 
-function Facts({ facts }) {
+function Attributes({ attributes }) {
   const styles = useStyles();
   return (
-    <Row align="flex-start" isWrapping style={styles.facts}>
-      {facts.map(({ label, value }) => (
-        <View key={label} accessible style={styles.fact}>
+    <Row align="flex-start" isWrapping style={styles.attributes}>
+      {attributes.map(({ label, value }) => (
+        <View key={label} accessible style={styles.attribute}>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
@@ -144,7 +144,7 @@ export function ListingPreviewScreen({ navigation, route }) {
           </Text>
           {page.shortPedigree && <Text color="textMuted">{page.shortPedigree}</Text>}
         </View>
-        <Facts facts={page.facts} />
+        <Attributes attributes={page.attributes} />
         {page.description !== '' && <Text>{page.description}</Text>}
         {page.pedigree && (
           <>
@@ -170,13 +170,13 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   cover: { width: '100%', aspectRatio: 3 / 2 },
   strip: { gap: spacing.sm },
   thumbnail: { width: 84, height: 60 },
-  facts: {
+  attributes: {
     rowGap: spacing.md,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  fact: { width: '33%', paddingRight: spacing.xs },
+  attribute: { width: '33%', paddingRight: spacing.xs },
   price: { flexGrow: 1 },
 }));

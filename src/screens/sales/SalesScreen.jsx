@@ -62,7 +62,7 @@ function ListingList({ listings }) {
   );
 }
 
-function NoListings({ onAdd }) {
+function ListingsEmptyState({ onAdd }) {
   const isLoaded = useSelector((state) => selectIsLoaded(state, 'saleListings'));
   return isLoaded ? (
     <EmptyState
@@ -98,14 +98,18 @@ export function SalesScreen({ navigation }) {
         subtitle={unreadCount > 0 ? formatCount(unreadCount, 'new enquiry', 'new enquiries') : stable.name}
       />
       <SyncBanner />
-      {listings.length > 0 ? <ListingList listings={listings} /> : <NoListings onAdd={openHorseSheet} />}
+      {listings.length > 0 ? (
+        <ListingList listings={listings} />
+      ) : (
+        <ListingsEmptyState onAdd={openHorseSheet} />
+      )}
       <OptionSheet
         isVisible={isHorseSheetOpen}
         title="Which horse?"
         options={horseOptions}
         emptyMessage="There’s no horse left to list. Add one on the Horses tab first."
         onChange={(horseId) =>
-          closeThenRun(() => navigation.navigate('ListingEdit', { horseId, opensDetail: true }))
+          closeThenRun(() => navigation.navigate('ListingEdit', { horseId, shouldOpenDetail: true }))
         }
         onClose={closeHorseSheet}
         onHidden={handleHidden}

@@ -17,7 +17,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { deleteAccount } from '../../store/accounts/thunks';
-import { selectIsManager, selectUser } from '../../store/session/selectors';
+import { selectIsOwner, selectUser } from '../../store/session/selectors';
 import { requestSocialCredentials } from '../../store/session/thunks';
 import { selectOwnedStables } from '../../store/stables/selectors';
 
@@ -75,7 +75,7 @@ function SocialDeletionForm({ providerId }) {
 export function DeleteAccountScreen({ navigation }) {
   const user = useSelector(selectUser);
   const ownedStables = useSelector(selectOwnedStables);
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const { socialSignIn } = useServices();
 
   if (ownedStables.length > 0) {
@@ -88,15 +88,15 @@ export function DeleteAccountScreen({ navigation }) {
           title="A stable needs an owner"
           message={`Before you delete your account, transfer or delete ${joinNames(ownedStables.map(({ name }) => name))}.`}
         >
-          {isManager && <Button title="Choose a new owner" onPress={() => navigation.replace('Team')} />}
-          {isManager && (
+          {isOwner && <Button title="Choose a new owner" onPress={() => navigation.replace('Team')} />}
+          {isOwner && (
             <Button
               title="Delete this stable"
               variant="danger"
               onPress={() => navigation.replace('DeleteStable')}
             />
           )}
-          {!isManager && (
+          {!isOwner && (
             <Button title="Switch stable in Settings" variant="tonal" onPress={() => navigation.goBack()} />
           )}
         </EmptyState>

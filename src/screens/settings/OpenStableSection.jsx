@@ -5,7 +5,7 @@ import { formatCount } from '../../domain/text/format';
 import { formatTimeZone } from '../../domain/time/timeZones';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { selectStableMutations } from '../../store/mutations/selectors';
-import { selectIsManager, selectIsOnline, selectIsStaff } from '../../store/session/selectors';
+import { selectIsOwner, selectIsOnline, selectIsStaff } from '../../store/session/selectors';
 import { leaveStable } from '../../store/stables/thunks';
 import { SettingsRow } from './SettingsRow';
 
@@ -17,7 +17,7 @@ function LeaveStableRow({ stableName }) {
   const isOnline = useSelector(selectIsOnline);
   const queuedCount = useSelector((state) => selectStableMutations(state).length);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [leave, isLeaving] = useAsyncAction(() => dispatch(leaveStable()));
+  const [runLeave, isLeaving] = useAsyncAction(() => dispatch(leaveStable()));
 
   return (
     <>
@@ -39,7 +39,7 @@ function LeaveStableRow({ stableName }) {
         }
         confirmTitle="Leave"
         isDestructive
-        onConfirm={leave}
+        onConfirm={runLeave}
         onClose={() => setIsConfirming(false)}
       />
     </>
@@ -47,12 +47,12 @@ function LeaveStableRow({ stableName }) {
 }
 
 export function OpenStableSection({ stable }) {
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const isStaff = useSelector(selectIsStaff);
   return (
     <Section title={stable.name}>
       <CardList>
-        {isManager && (
+        {isOwner && (
           <SettingsRow
             title="Name and time zone"
             subtitle={`${formatTimeZone(stable.timeZone)} time`}
@@ -62,17 +62,17 @@ export function OpenStableSection({ stable }) {
         )}
         <SettingsRow
           title="Team"
-          subtitle={isManager ? 'Invite people or transfer ownership' : undefined}
+          subtitle={isOwner ? 'Invite people or transfer ownership' : undefined}
           icon="account-group-outline"
           routeName="Team"
         />
         {isStaff && (
           <SettingsRow title="Import horses" icon="tray-arrow-down" tone="info" routeName="HorseImport" />
         )}
-        {isManager && (
+        {isOwner && (
           <SettingsRow title="Export records" icon="tray-arrow-up" tone="info" routeName="Export" />
         )}
-        {isManager ? (
+        {isOwner ? (
           <SettingsRow
             title="Delete stable"
             icon="trash-can-outline"

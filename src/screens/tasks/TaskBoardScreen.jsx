@@ -14,21 +14,21 @@ import { getInitialTaskFields } from '../../domain/tasks/filters';
 import { useToday } from '../../hooks/useClock';
 import { useTaskFilters } from '../../hooks/useTaskFilters';
 import { selectIsLoaded } from '../../store/records/selectors';
-import { selectIsManager, selectIsStaff, selectStable } from '../../store/session/selectors';
+import { selectIsOwner, selectIsStaff, selectStable } from '../../store/session/selectors';
 import { selectTaskBoard } from '../../store/tasks/selectors';
 import { Board } from './board/Board';
 import { BoardDatePicker } from './board/BoardDatePicker';
 import { BoardFilters } from './board/BoardFilters';
-import { EmptyBoard } from './board/EmptyBoard';
+import { BoardEmptyState } from './board/BoardEmptyState';
 import { ReassignButton } from './board/ReassignButton';
 import { usePastTasks } from './board/usePastTasks';
 
-/** The route param `status` is the column that a phone shows. */
+/** Route parameters: `{ status? }`, the column that a phone shows. */
 export function TaskBoardScreen({ navigation, route }) {
   const today = useToday();
   const stable = useSelector(selectStable);
   const isStaff = useSelector(selectIsStaff);
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const [filters, updateFilters] = useTaskFilters();
   const board = useSelector((state) => selectTaskBoard(state, today, filters));
   const pastRequest = usePastTasks(filters.period, today);
@@ -49,7 +49,7 @@ export function TaskBoardScreen({ navigation, route }) {
   return (
     <Screen isFullWidth>
       <ScreenHeader title="Tasks" subtitle={taskCount > 0 ? progressText : stable.name}>
-        {isManager && openTasks.length > 0 && <ReassignButton tasks={openTasks} />}
+        {isOwner && openTasks.length > 0 && <ReassignButton tasks={openTasks} />}
         <IconButton
           icon="calendar-blank-outline"
           label="Choose a day"
@@ -70,7 +70,9 @@ export function TaskBoardScreen({ navigation, route }) {
           onStatusChange={(status) => navigation.setParams({ status })}
         />
       )}
-      {!hasCards && isLoaded && <EmptyBoard filters={filters} onChange={updateFilters} onAdd={openNewTask} />}
+      {!hasCards && isLoaded && (
+        <BoardEmptyState filters={filters} onChange={updateFilters} onAdd={openNewTask} />
+      )}
       {isStaff && (hasCards || !isLoaded) && <FloatingButton label="Add a task" onPress={openNewTask} />}
     </Screen>
   );

@@ -18,8 +18,8 @@ export function InvitationRow({ invitation }) {
   const isOnline = useSelector(selectIsOnline);
   const expiry = useClock((now) => describeExpiry(invitation, now));
   const [openModal, setOpenModal] = useState(null);
-  const [resend, isResending] = useAsyncAction(() => sendInvitation({ email, role, sharedHorseIds }));
-  const [revoke, isRevoking] = useAsyncAction(() => dispatch(revokeInvitation(email)));
+  const [runResend, isResending] = useAsyncAction(() => sendInvitation({ email, role, sharedHorseIds }));
+  const [runRevoke, isRevoking] = useAsyncAction(() => dispatch(revokeInvitation(email)));
   const isDisabled = !isOnline || isRevoking;
 
   const actions = [
@@ -28,7 +28,7 @@ export function InvitationRow({ invitation }) {
       subtitle: `Gives ${email} another ${INVITATION_LIFETIME_DAYS} days`,
       icon: 'email-sync-outline',
       isDisabled,
-      onPress: resend,
+      onPress: runResend,
     },
     {
       title: 'Revoke invitation',
@@ -60,7 +60,7 @@ export function InvitationRow({ invitation }) {
           isCompact
           isLoading={isResending}
           isDisabled={isDisabled}
-          onPress={resend}
+          onPress={runResend}
         />
       </ActionRow>
       <ActionSheet
@@ -75,7 +75,7 @@ export function InvitationRow({ invitation }) {
         message={`${email} will no longer be able to join.`}
         confirmTitle="Revoke"
         isDestructive
-        onConfirm={revoke}
+        onConfirm={runRevoke}
         onClose={() => setOpenModal(null)}
       />
     </>

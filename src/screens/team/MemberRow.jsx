@@ -3,16 +3,16 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { RoleBadge } from '../../components/team/RoleBadge';
 import { Avatar, ListRow } from '../../components/ui';
-import { isManager, isStaff, ROLE_LABELS } from '../../domain/team/roles';
+import { isOwner, isStaff, ROLE_LABELS } from '../../domain/team/roles';
 import { formatCount, joinDetails } from '../../domain/text/format';
 import { useToday } from '../../hooks/useClock';
-import { selectIsManager, selectIsStaff, selectStable, selectUserId } from '../../store/session/selectors';
+import { selectIsOwner, selectIsStaff, selectStable, selectUserId } from '../../store/session/selectors';
 import { selectTaskProgressByAssignee } from '../../store/tasks/selectors';
 import { selectSharedHorsesText } from '../../store/team/selectors';
 
 /** A limited member has neither the tasks nor the horses of other people, so those lines are omitted. */
 function selectMemberSubtitle(state, member, today) {
-  if (isManager(member)) {
+  if (isOwner(member)) {
     return `Manages ${selectStable(state)?.name}`;
   }
   if (!selectIsStaff(state) && member.id !== selectUserId(state)) {
@@ -32,7 +32,7 @@ export const MemberRow = memo(function MemberRow({ member }) {
   const today = useToday();
   const subtitle = useSelector((state) => selectMemberSubtitle(state, member, today));
   const isSelf = useSelector(selectUserId) === member.id;
-  const canManage = useSelector(selectIsManager) && !isSelf;
+  const canManage = useSelector(selectIsOwner) && !isSelf;
 
   return (
     <ListRow

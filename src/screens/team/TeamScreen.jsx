@@ -13,7 +13,7 @@ import {
   SkeletonList,
 } from '../../components/ui';
 import { formatCount, joinDetails } from '../../domain/text/format';
-import { selectIsManager, selectIsOnline } from '../../store/session/selectors';
+import { selectIsOwner, selectIsOnline } from '../../store/session/selectors';
 import { selectActiveMembers, selectSentInvitations } from '../../store/team/selectors';
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';
@@ -38,7 +38,7 @@ function buildSections(members, invitations) {
 export function TeamScreen({ navigation }) {
   const members = useSelector(selectActiveMembers);
   const invitations = useSelector(selectSentInvitations);
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const isOnline = useSelector(selectIsOnline);
 
   const subtitle = joinDetails([
@@ -52,7 +52,7 @@ export function TeamScreen({ navigation }) {
       message="Invite riders and stable hands, and share single horses with your vet or farrier."
     />
   );
-  const footer = isManager && (
+  const footer = isOwner && (
     <ScreenFooter>
       <OfflineNotice action="Inviting" />
       <Button

@@ -13,7 +13,7 @@ export function MyTasksCard({ today }) {
   const openTaskBoard = useOpenTaskBoard();
   const { userId, role } = useSelector(selectMembership);
   const tasks = useSelector((state) => selectMyTasks(state, today));
-  // The manager has this count in the team's card.
+  // The owner has this count in the team's card.
   const unassignedCount = useSelector((state) =>
     role === 'member' ? selectUnassignedTaskCount(state, today) : 0,
   );

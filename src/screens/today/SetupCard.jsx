@@ -9,7 +9,7 @@ function selectIsUnused(state, collection) {
   return selectCursor(state, collection)?.updatedAt === 0 && selectRecords(state, collection).length === 0;
 }
 
-const selectIsAlone = (state) =>
+const selectHasOnlyOwner = (state) =>
   selectIsUnused(state, 'invitations') &&
   selectIsLoaded(state, 'members') &&
   selectRecords(state, 'members').length === 1;
@@ -31,7 +31,7 @@ const SETUP_STEPS = [
     message: 'Riders, stable hands and your vet each get their own sign-in.',
     actionTitle: 'Invite someone',
     route: ['InviteMember'],
-    selectIsPending: selectIsAlone,
+    selectIsPending: selectHasOnlyOwner,
   },
   {
     id: 'feed',
@@ -55,7 +55,7 @@ const SETUP_STEPS = [
 
 const NO_SKIPPED_IDS = [];
 
-/** The first set-up step that the manager has neither done nor skipped. */
+/** The first set-up step that the owner has neither done nor skipped. */
 export function SetupCard() {
   const navigation = useNavigation();
   const [skippedIds, setSkippedIds] = useViewState('skippedSetupSteps', NO_SKIPPED_IDS);

@@ -3,16 +3,16 @@ import { useSelector } from 'react-redux';
 import { Row, ShortcutButton } from '../../components/ui';
 import { selectCycles } from '../../store/breeding/selectors';
 import { selectUnreadEnquiryCount } from '../../store/sales/selectors';
-import { selectIsManager, selectIsStaff } from '../../store/session/selectors';
+import { selectIsOwner, selectIsStaff } from '../../store/session/selectors';
 
 export function Shortcuts() {
   const navigation = useNavigation();
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const isStaff = useSelector(selectIsStaff);
   const hasCycles = useSelector((state) => selectCycles(state).length > 0);
   const unreadEnquiryCount = useSelector(selectUnreadEnquiryCount);
   const shortcuts = [
-    isManager && { title: 'Sales', icon: 'tag-outline', badgeCount: unreadEnquiryCount },
+    isOwner && { title: 'Sales', icon: 'tag-outline', badgeCount: unreadEnquiryCount },
     (isStaff || hasCycles) && { title: 'Breeding', icon: 'dna' },
     isStaff && { title: 'Contacts', icon: 'card-account-phone-outline' },
     { title: 'Team', icon: 'account-group-outline' },

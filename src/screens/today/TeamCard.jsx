@@ -45,7 +45,7 @@ function MemberProgressRow({ userId, doneCount, totalCount, onPress }) {
   );
 }
 
-/** The manager's view of the day: what is overdue or unassigned, and who has the most left to do. */
+/** The owner's view of the day: what is overdue or unassigned, and who has the most left to do. */
 export function TeamCard({ today }) {
   const openTaskBoard = useOpenTaskBoard();
   const { doneCount, totalCount } = getTaskProgress(useSelector((state) => selectTodayTasks(state, today)));

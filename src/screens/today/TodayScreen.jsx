@@ -3,10 +3,10 @@ import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Screen, ScreenScrollView, SkeletonList, WaveBackground } from '../../components/ui';
 import { useToday } from '../../hooks/useClock';
 import { selectIsLoaded } from '../../store/records/selectors';
-import { selectIsManager, selectIsStaff } from '../../store/session/selectors';
+import { selectIsOwner, selectIsStaff } from '../../store/session/selectors';
 import { FeedProgressCard } from '../nutrition/FeedProgressCard';
 import { EnquiriesCard } from '../sales/EnquiriesCard';
-import { ComingUpCard } from './ComingUpCard';
+import { UpcomingCard } from './UpcomingCard';
 import { MyTasksCard } from './MyTasksCard';
 import { SetupCard } from './SetupCard';
 import { Shortcuts } from './Shortcuts';
@@ -15,16 +15,16 @@ import { TodayHeader } from './TodayHeader';
 
 function TodayCards() {
   const today = useToday();
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const isStaff = useSelector(selectIsStaff);
   return (
     <>
-      {isManager && <SetupCard />}
+      {isOwner && <SetupCard />}
       {isStaff && <FeedProgressCard />}
       <MyTasksCard today={today} />
-      {isManager && <EnquiriesCard />}
-      <ComingUpCard today={today} />
-      {isManager && <TeamCard today={today} />}
+      {isOwner && <EnquiriesCard />}
+      <UpcomingCard today={today} />
+      {isOwner && <TeamCard today={today} />}
     </>
   );
 }

@@ -41,7 +41,7 @@ export function selectActiveCycle(state, mareId) {
 
 export const selectIsInFoal = (state, mareId) => selectActiveCycle(state, mareId)?.status === 'pregnant';
 
-/** Returns the message that refuses another active cycle for `mareId`, or null if she has none. */
+/** Returns the message that rejects another active cycle for `mareId`, or null if she has none. */
 export function selectActiveCycleError(state, mareId) {
   return selectActiveCycle(state, mareId) ? describeActiveCycle(selectHorseName(state, mareId)) : null;
 }

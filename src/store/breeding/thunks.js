@@ -21,7 +21,7 @@ function assertNoActiveCycle(state, mareId) {
   }
 }
 
-/** Queues `buildChanges(details, state)` for the cycle `cycleId`, and keeps its follow-up tasks in step. */
+/** Queues `buildChanges(details, state)` for the cycle `cycleId`, and keeps its follow-up tasks in sync. */
 function editCycle(cycleId, description, buildChanges) {
   return (dispatch, getState) => {
     const previousDetails = selectCycleDetails(getState(), cycleId);

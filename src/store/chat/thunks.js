@@ -66,7 +66,7 @@ export function retryMessage(messageId) {
   return setSendStatus({ messageId, sendStatus: 'sending' });
 }
 
-/** Deletes the user's own `message`, or as the manager anyone's. */
+/** Deletes the user's own `message`, or as the owner anyone's. */
 export function deleteMessage(message) {
   return (dispatch, getState) =>
     message.authorId === selectUserId(getState())

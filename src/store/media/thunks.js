@@ -24,7 +24,7 @@ async function prepareDraft(asset, { mediaPicker, createId }) {
 
 /**
  * Opens the `source`, "camera" or "library", for up to `maxCount` items of `kinds`.
- * Resolves to `{ drafts, errors }`, with one message in `errors` for each item that was refused.
+ * Resolves to `{ drafts, errors }`, with one message in `errors` for each item that was rejected.
  */
 export function pickMedia({ source, kinds, maxCount }) {
   return async (_dispatch, _getState, services) => {

@@ -42,7 +42,7 @@ export function setNotePinned(note, { pinned, isAlert = false }) {
   };
 }
 
-/** The author's deletion is queued. The manager's goes through a function, and so needs a connection. */
+/** The author's deletion is queued. The owner's goes through a function, and so needs a connection. */
 export function deleteNote(note) {
   return async (dispatch, getState) => {
     const state = getState();

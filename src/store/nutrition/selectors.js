@@ -1,4 +1,4 @@
-// The plan and the round depend only on horses and plan items, so a tick recomputes neither.
+// The plan and the round depend only on horses and plan items, so a new log recomputes neither.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { sortByKey } from '../../domain/arrays';
 import { memoizeByObject } from '../../domain/memoize';
@@ -99,7 +99,7 @@ export const selectProducts = createSelector(
   listProducts,
 );
 
-/** Returns the user's ticks that the server did not record, such as those that someone else made first. */
+/** Returns the user's feed logs that the server rejected, such as those that someone else created first. */
 export const selectRejectedFeedLogs = createSelector(
   [selectRejections, selectStableId],
   (rejections, stableId) =>

@@ -27,7 +27,7 @@ export function createFeedLogs({ items, date }) {
   };
 }
 
-/** Undoes the user's own tick. The delete is optional because the server's log can be someone else's. */
+/** Deletes the user's own `log`. The delete is optional because the server's log can be someone else's. */
 export function deleteFeedLog(log) {
   return (dispatch, getState) => {
     if (log.givenBy === selectUserId(getState())) {

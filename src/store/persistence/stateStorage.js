@@ -70,7 +70,7 @@ export function createStateStorage({ storage, createId, onWriteResult, onUnreada
     },
 
     readUserSlices: (userId) => writeBuffer.runExclusive(() => readUserSlices(userId)),
-    readCache: (owner) => writeBuffer.runExclusive(() => readCache(valueStorage, owner)),
+    readCache: (cacheKey) => writeBuffer.runExclusive(() => readCache(valueStorage, cacheKey)),
     removePrefix: writeBuffer.removePrefix,
   };
 }

@@ -1,5 +1,5 @@
 import { getAccessKey } from '../../domain/records/retention';
-import { isManager, isStaff } from '../../domain/team/roles';
+import { isOwner, isStaff } from '../../domain/team/roles';
 
 export const selectIsRehydrated = (state) => state._persist.rehydrated;
 export const selectIsOnline = (state) => state.runtime.isOnline;
@@ -16,7 +16,7 @@ export const selectStable = (state) => selectStables(state)[selectStableId(state
 export const selectIsNewStable = (state) => selectStable(state)?.name === state.runtime.newStableName;
 export const selectTimeZone = (state) => selectStable(state)?.timeZone ?? 'UTC';
 export const selectMembership = (state) => selectMemberships(state)?.[selectStableId(state)];
-export const selectIsManager = (state) => isManager(selectMembership(state));
+export const selectIsOwner = (state) => isOwner(selectMembership(state));
 export const selectIsStaff = (state) => isStaff(selectMembership(state));
 
 /** Returns the user's id while requests can be sent in their name, and null otherwise. */

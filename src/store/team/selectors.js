@@ -19,7 +19,7 @@ export const selectActiveMembers = createSelector([(state) => selectRecords(stat
   ),
 );
 
-/** Returns the stable's pending invitations. The list is empty for anyone but the manager. */
+/** Returns the stable's pending invitations. The list is empty for anyone but the owner. */
 export const selectSentInvitations = createSelector(
   [(state) => selectRecords(state, 'invitations')],
   (invitations) => sortByKey(invitations, ({ inviteEmail }) => inviteEmail),

@@ -10,7 +10,7 @@ import { createSimulatedPhone } from './phone';
 import { STEPS } from './steps';
 
 const COLLECTION_NAMES = ['horses', 'tackItems', 'tasks', 'feedPlanItems', 'feedLogs', 'breedingCycles'];
-// An edit is achieved once anyone has written these of its fields. Text values are unique per edit.
+// An edit counts as applied once anyone has written these of its fields. Text values are unique per edit.
 const OUTCOME_FIELDS = ['deleted', 'status', 'colour', 'size', 'stallionName', 'feedPlanItemId'];
 const POLL_INTERVAL_MS = 50;
 const MAX_POLL_COUNT = 600;
@@ -45,7 +45,7 @@ function listDuplicateKeys(items, getKey) {
 
 function listLostEdits({ phones, versions, declinedIds }) {
   const rejections = phones.flatMap(({ store }) => selectRejections(store.getState()));
-  const isAchieved = ({ id, changedFields }) =>
+  const isApplied = ({ id, changedFields }) =>
     versions.some(
       (record) =>
         record.id === id &&
@@ -54,14 +54,14 @@ function listLostEdits({ phones, versions, declinedIds }) {
   return (
     phones
       .flatMap(({ storedMutations }) => [...storedMutations.values()])
-      // An optional change undoes the user's own tick, which has no effect if someone else's log won.
+      // An optional change deletes the user's own log, which has no effect if someone else's log won.
       .filter(({ changes }) => !changes[0].isOptional)
       .filter(
         ({ id }) => !declinedIds.has(id) && !rejections.some((rejection) => rejection.id.startsWith(id)),
       )
       .filter(
         ({ id, changes }) =>
-          !versions.some(({ mutationIds }) => mutationIds.includes(id)) && !isAchieved(changes[0]),
+          !versions.some(({ mutationIds }) => mutationIds.includes(id)) && !isApplied(changes[0]),
       )
   );
 }

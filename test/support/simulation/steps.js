@@ -20,7 +20,7 @@ function defineRecordStep(collection, createAction) {
         records.length > 0 && store.dispatch(createAction(records[recordIndex % records.length], uniqueText))
       );
     } catch (error) {
-      // The form refuses an edit that the cache already shows to be invalid.
+      // The form rejects an edit that the cache already shows to be invalid.
       if (!(error instanceof UserFacingError)) {
         throw error;
       }

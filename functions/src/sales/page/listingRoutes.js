@@ -42,7 +42,7 @@ function sendConfirmation(context) {
   });
 }
 
-function sendRefusal(context, error, quote) {
+function sendRejection(context, error, quote) {
   const isRateLimited = error.code === 'resource-exhausted';
   if (isRateLimited) {
     context.response.set('Retry-After', String(Math.ceil(error.details.retryAfterMs / 1000)));
@@ -81,7 +81,7 @@ async function receiveEnquiry(context) {
     if (!(error instanceof UserFacingError)) {
       throw error;
     }
-    sendRefusal(context, error, values.message);
+    sendRejection(context, error, values.message);
   }
 }
 

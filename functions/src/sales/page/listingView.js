@@ -36,7 +36,7 @@ function buildAncestorView({ path, name }) {
 
 /** Returns the values of the listing template. `form` is `{ values, errors }`, each by field name. */
 export function buildListingView({ publicFields, origin, pagePath, photoNumber, form }) {
-  const { horseName, isSold, facts, pedigree, shortPedigree, priceText, contactPhone } = publicFields;
+  const { horseName, isSold, attributes, pedigree, shortPedigree, priceText, contactPhone } = publicFields;
   const mediaList = publicFields.mediaList.map((media, index) => buildMediaView(media, index, pagePath));
   const photos = mediaList.filter(({ isVideo }) => !isVideo);
   const selectedPhoto = photos.find(({ number }) => number === photoNumber) ?? photos[0];
@@ -48,7 +48,7 @@ export function buildListingView({ publicFields, origin, pagePath, photoNumber, 
     pagePath,
     title: `${horseName} ${isSold ? 'is sold' : 'for sale'} · ${publicFields.stableName}`,
     summary: joinDetails([
-      ...facts.map(({ value }) => value),
+      ...attributes.map(({ value }) => value),
       shortPedigree,
       !isSold && `Price: ${priceText}`,
     ]),

@@ -4,8 +4,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { createStyles } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 
-// Keeps the focused field and its message above the footer, which rides on the keyboard.
-const KEYBOARD_CLEARANCE = 130;
+// Keeps the focused field and its message above the footer, which moves with the keyboard.
+const KEYBOARD_BOTTOM_OFFSET = 130;
 
 export const RevealFieldContext = createContext(null);
 
@@ -29,7 +29,7 @@ export function FormScrollView({ children }) {
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>

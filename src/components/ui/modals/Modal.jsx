@@ -6,7 +6,7 @@ import { useTheme } from '../../../theme/theme';
 import { ANIMATION_DURATION_MS } from '../../../theme/tokens';
 import { useIsFirstModal } from './ModalQueue';
 
-// iOS refuses to present a picker, share sheet or screen while it is still dismissing a modal.
+// iOS cannot present a picker, share sheet or screen while it is still dismissing a modal.
 const DISMISSAL_DELAY_MS = 80;
 
 const PROPS_BY_POSITION = {

@@ -21,7 +21,7 @@ function SuggestionRow({ kind, followUps, mareId, today }) {
   const showToast = useToast();
   const { title, icon, tone } = STYLE_BY_KIND[kind];
 
-  function addToBoard() {
+  function scheduleTasks() {
     dispatch(scheduleFollowUps({ mareId, followUps }));
     showToast({ message: 'Added to the Task Board' });
   }
@@ -37,7 +37,7 @@ function SuggestionRow({ kind, followUps, mareId, today }) {
           label={`Schedule the ${kind === 'scan' ? 'scans' : kind}`}
           variant="tonal"
           isCompact
-          onPress={addToBoard}
+          onPress={scheduleTasks}
         />
       }
     />

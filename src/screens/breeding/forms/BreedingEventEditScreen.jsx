@@ -10,7 +10,7 @@ import { addBreedingEvent, updateBreedingEvent } from '../../../store/breeding/t
 import { selectHorseName } from '../../../store/horses/selectors';
 import { FlushFields } from './FlushFields';
 
-/** Route params: `{ cycleId, type, eventId? }`. With `eventId` it corrects the date and notes of that event. */
+/** Route parameters: `{ cycleId, type, eventId? }`. With `eventId` it corrects the date and notes of that event. */
 export function BreedingEventEditScreen({ navigation, route }) {
   const { cycleId, type, eventId } = route.params;
   const dispatch = useDispatch();

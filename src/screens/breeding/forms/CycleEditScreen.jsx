@@ -21,7 +21,7 @@ function listMethodOptions(baseRecord) {
   );
 }
 
-/** Route params: `{ cycleId?, initialFields? }`. */
+/** Route parameters: `{ cycleId?, initialFields? }`. */
 export function CycleEditScreen({ navigation, route }) {
   const { cycleId, initialFields } = route.params ?? {};
   const dispatch = useDispatch();

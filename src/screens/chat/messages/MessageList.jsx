@@ -6,7 +6,7 @@ import { selectUnreadMessageCount } from '../../../store/chat/selectors';
 import { createStyles } from '../../../theme/theme';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
-import { EarlierMessagesButton, NoMessages } from './ThreadStates';
+import { EarlierMessagesButton, MessagesEmptyState } from './ThreadStates';
 import { useEarlierMessages } from './useEarlierMessages';
 import { useReadTracking } from './useReadTracking';
 import { useThreadRows } from './useThreadRows';
@@ -30,7 +30,7 @@ export function MessageList({ ref, channel }) {
   return (
     <Column isFlexible>
       {rows.length === 0 ? (
-        <NoMessages channel={channel} />
+        <MessagesEmptyState channel={channel} />
       ) : (
         <FlatList
           {...scrollProps}
@@ -40,7 +40,7 @@ export function MessageList({ ref, channel }) {
           keyExtractor={getRowKey}
           renderItem={renderRow}
           initialNumToRender={16}
-          onEndReached={earlierMessages.loadEarlier}
+          onEndReached={earlierMessages.loadEarlierPage}
           ListFooterComponent={<EarlierMessagesButton {...earlierMessages} />}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

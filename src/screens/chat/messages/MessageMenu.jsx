@@ -12,7 +12,7 @@ import { useToast } from '../../../hooks/useToast';
 import { selectPlainText } from '../../../store/chat/textSelectors';
 import { deleteMessage } from '../../../store/chat/thunks';
 import {
-  selectIsManager,
+  selectIsOwner,
   selectIsOnline,
   selectTimeZone,
   selectUserId,
@@ -24,9 +24,7 @@ function useMessageActions(message, onDelete) {
   const showToast = useToast();
   const openUrl = useOpenUrl();
   const isOnline = useSelector(selectIsOnline);
-  const canDelete = useSelector(
-    (state) => selectIsManager(state) || selectUserId(state) === message?.authorId,
-  );
+  const canDelete = useSelector((state) => selectIsOwner(state) || selectUserId(state) === message?.authorId);
   const plainText = useSelector((state) => message && selectPlainText(state, message.text));
   if (!message) {
     return [];

@@ -13,7 +13,7 @@ const EARLIER_TITLE_BY_STATUS = {
   offline: 'Earlier messages need a connection',
 };
 
-export function EarlierMessagesButton({ status, loadEarlier }) {
+export function EarlierMessagesButton({ status, loadEarlierPage }) {
   return (
     status !== 'complete' && (
       <Button
@@ -22,13 +22,13 @@ export function EarlierMessagesButton({ status, loadEarlier }) {
         isCompact
         isLoading={status === 'loading'}
         isDisabled={status === 'offline'}
-        onPress={loadEarlier}
+        onPress={loadEarlierPage}
       />
     )
   );
 }
 
-export function NoMessages({ channel }) {
+export function MessagesEmptyState({ channel }) {
   const isOnline = useSelector(selectIsOnline);
   const isLoaded = useSelector((state) => selectChannelCursor(state, channel) !== undefined);
   const name = useSelector((state) => selectChannelName(state, channel));

@@ -4,7 +4,7 @@ import { loadEarlierMessages } from '../../../store/chat/messageCache';
 import { selectHasEarlierMessages } from '../../../store/chat/selectors';
 import { selectIsOnline } from '../../../store/session/selectors';
 
-/** Returns `loadEarlier()` and its `status`: "complete", "offline", "idle", "loading" or "failed". */
+/** Returns `loadEarlierPage()` and its `status`: "complete", "offline", "idle", "loading" or "failed". */
 export function useEarlierMessages(channel) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
@@ -13,7 +13,7 @@ export function useEarlierMessages(channel) {
   const connectionStatus = isOnline ? requestStatus : 'offline';
   const status = hasEarlierMessages ? connectionStatus : 'complete';
 
-  async function loadEarlier() {
+  async function loadEarlierPage() {
     if (status !== 'idle' && status !== 'failed') {
       return;
     }
@@ -26,5 +26,5 @@ export function useEarlierMessages(channel) {
     }
   }
 
-  return { status, loadEarlier };
+  return { status, loadEarlierPage };
 }

@@ -29,7 +29,7 @@ export function ContactImportScreen({ navigation }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const { status, entries, reloadContacts, shareMoreContacts } = useDeviceContacts();
-  const [shareMore] = useAsyncAction(shareMoreContacts);
+  const [requestMoreContacts] = useAsyncAction(shareMoreContacts);
   const [selectedIds, setSelectedIds] = useState([]);
   const toggleContact = useCallback((id) => setSelectedIds((ids) => toggleItem(ids, id)), []);
   const selectedContacts = entries.filter(({ id }) => selectedIds.includes(id)).map(({ contact }) => contact);
@@ -51,7 +51,7 @@ export function ContactImportScreen({ navigation }) {
       <NavigationBar title="Import from device" subtitle={hasEntries && 'Saves only your picks'} />
       {status === 'limited' && (
         <ScreenBlock>
-          <Notice tone="info" message="Only some are shared. Choose more" onPress={shareMore} />
+          <Notice tone="info" message="Only some are shared. Choose more" onPress={requestMoreContacts} />
         </ScreenBlock>
       )}
       {status === 'loading' && (

@@ -6,7 +6,7 @@ import { getChannel } from '../../../domain/chat/channels';
 import { usePrint } from '../../../hooks/usePrint';
 import { useToast } from '../../../hooks/useToast';
 import { deleteHorse } from '../../../store/horses/thunks';
-import { selectIsManager, selectIsStaff } from '../../../store/session/selectors';
+import { selectIsOwner, selectIsStaff } from '../../../store/session/selectors';
 
 const DELETE_MESSAGE = [
   'This also deletes the horse’s notes, tack, feed plan, photos, chat and open tasks, withdraws any sale listing and closes any breeding cycle. It can’t be undone.',
@@ -20,7 +20,7 @@ export function HorseActions({ horse, isCompact }) {
   const showToast = useToast();
   const { printHorseProfile, printStallCard } = usePrint();
   const isStaff = useSelector(selectIsStaff);
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const openChat = () => navigation.navigate('ChatThread', { channel: getChannel(horse.id) });
@@ -36,7 +36,7 @@ export function HorseActions({ horse, isCompact }) {
     !hasChatButton && { title: 'Open chat', icon: 'chat-outline', onPress: openChat },
     { title: 'Print profile', icon: 'printer-outline', onPress: () => printHorseProfile(horse.id) },
     { title: 'Print stall card', icon: 'card-text-outline', onPress: () => printStallCard(horse.id) },
-    isManager && {
+    isOwner && {
       title: 'Delete horse',
       icon: 'trash-can-outline',
       isDestructive: true,

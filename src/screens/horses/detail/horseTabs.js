@@ -1,4 +1,4 @@
-import { isManager } from '../../../domain/team/roles';
+import { isOwner } from '../../../domain/team/roles';
 import { HorseBreedingTab } from '../../breeding/HorseBreedingTab';
 import { HorseNutritionTab } from '../../nutrition/HorseNutritionTab';
 import { HorseSaleTab } from '../../sales/HorseSaleTab';
@@ -17,5 +17,5 @@ export const HORSE_TABS = [
   { value: 'tasks', label: 'Tasks', component: HorseTasksTab },
   { value: 'notes', label: 'Notes', component: NotesTab },
   { value: 'breeding', label: 'Breeding', component: HorseBreedingTab },
-  { value: 'sale', label: 'Sale', component: HorseSaleTab, isAllowed: isManager },
+  { value: 'sale', label: 'Sale', component: HorseSaleTab, isAllowed: isOwner },
 ];

@@ -25,7 +25,7 @@ function formatHorseCounts(entries) {
   return joinDetails([formatCount(entries.length, 'horse'), forSaleCount > 0 && `${forSaleCount} for sale`]);
 }
 
-function NoHorsesScreen() {
+function EmptyHorsesScreen() {
   const stable = useSelector(selectStable);
   const isLoaded = useSelector((state) => selectIsLoaded(state, 'horses'));
   return (
@@ -51,7 +51,7 @@ export function HorsesScreen({ navigation }) {
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
   if (entries.length === 0) {
-    return <NoHorsesScreen />;
+    return <EmptyHorsesScreen />;
   }
 
   const searchResults = searchHorseEntries(entries, query);

@@ -4,14 +4,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ActionSheet, ConfirmDialog } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { deleteNote, setNotePinned } from '../../../store/notes/thunks';
-import { selectIsManager, selectIsOnline, selectUserId } from '../../../store/session/selectors';
+import { selectIsOwner, selectIsOnline, selectUserId } from '../../../store/session/selectors';
 
 /** The actions on `note`, shown while it is defined. Those on someone else's note need a connection. */
 export function NoteMenu({ note, onClose }) {
   const navigation = useNavigation();
   const [runThunk] = useAsyncAction(useDispatch());
   const isAuthor = useSelector(selectUserId) === note?.authorId;
-  const isManager = useSelector(selectIsManager);
+  const isOwner = useSelector(selectIsOwner);
   const isOnline = useSelector(selectIsOnline);
   const [noteToDelete, setNoteToDelete] = useState(null);
 
@@ -35,7 +35,7 @@ export function NoteMenu({ note, onClose }) {
         icon: 'pencil-outline',
         onPress: () => navigation.navigate('NoteEdit', { horseId: note.horseId, noteId: note.id }),
       },
-      (isAuthor || isManager) && {
+      (isAuthor || isOwner) && {
         ...availability,
         title: 'Delete note',
         icon: 'trash-can-outline',

@@ -14,7 +14,7 @@ export function CopyTackSheet({ isVisible, horseId, getExistingItems, onCopy, on
   const showToast = useToast();
   const sources = useSelector((state) => (isVisible ? selectTackSources(state, horseId) : NO_HORSES));
 
-  function copyFrom(sourceId) {
+  function copyFromHorse(sourceId) {
     const copies = listTackCopies(selectTackItems(store.getState(), sourceId), getExistingItems());
     onCopy(copies);
     showToast({
@@ -31,7 +31,7 @@ export function CopyTackSheet({ isVisible, horseId, getExistingItems, onCopy, on
       title="Copy tack from"
       options={useHorseOptions(sources)}
       emptyMessage="No other horse has tack yet."
-      onChange={copyFrom}
+      onChange={copyFromHorse}
       onClose={onClose}
     />
   );

@@ -13,7 +13,7 @@ import { selectFeedItem } from '../../../store/nutrition/selectors';
 import { deleteFeedItem, saveFeedItem } from '../../../store/nutrition/thunks';
 import { ProductFields } from './ProductFields';
 
-/** Route params: `{ horseId?, itemId?, slot? }`. With `itemId` it edits that item of `horseId`. */
+/** Route parameters: `{ horseId?, itemId?, slot? }`. With `itemId` it edits that item of `horseId`. */
 export function FeedItemEditScreen({ navigation, route }) {
   const { horseId, itemId, slot } = route.params ?? {};
   const dispatch = useDispatch();

@@ -9,13 +9,20 @@ import { joinDetails } from '../../../domain/text/format';
 import { deleteFeedLog } from '../../../store/nutrition/thunks';
 import { selectUserId } from '../../../store/session/selectors';
 import { RationBadge } from '../RationBadge';
-import { useGiverText } from '../useGiverText';
+import { useGivenByText } from '../useGivenByText';
 
 /** One item of a feeding. Once it has a `log` it shows what was given, even if the plan has changed since. */
-export const FeedItemRow = memo(function FeedItemRow({ item, log, horseName, date, isPastSlot, onGive }) {
+export const FeedItemRow = memo(function FeedItemRow({
+  item,
+  log,
+  horseName,
+  date,
+  isPastSlot,
+  onCreateLogs,
+}) {
   const dispatch = useDispatch();
   const isOwnLog = useSelector(selectUserId) === log?.givenBy;
-  const giverText = useGiverText(log ? [log] : []);
+  const givenByText = useGivenByText(log ? [log] : []);
   const ration = log ?? item;
   const details = joinDetails([item.instructions, formatItemPeriod(item, date)]);
   const subject = `${ration.product} for ${horseName}`;
@@ -34,7 +41,7 @@ export const FeedItemRow = memo(function FeedItemRow({ item, log, horseName, dat
         {Boolean(details) && <Text variant="caption">{details}</Text>}
         {log && (
           <Text variant="caption" color="textMuted">
-            {giverText}
+            {givenByText}
           </Text>
         )}
         {!log && isPastSlot && (
@@ -56,14 +63,14 @@ export const FeedItemRow = memo(function FeedItemRow({ item, log, horseName, dat
         label={`Given: ${subject}`}
         isChecked={Boolean(log)}
         style={styles.checkbox}
-        onPress={() => onGive([item])}
+        onPress={() => onCreateLogs([item])}
       />
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  // The height has room for the giver's line, so a tick does not move the rows below.
+  // The height includes the `givenByText` line, so a new log does not move the rows below.
   row: { minHeight: 56, paddingLeft: 14 },
   quantity: { minWidth: 92, maxWidth: '36%', paddingRight: 6 },
   content: { paddingVertical: 6 },

@@ -6,7 +6,7 @@ import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
 import { Button, CardList, CheckCircle, Column, IconButton, ListRow } from '../../../components/ui';
 import { selectFeedLog } from '../../../store/nutrition/selectors';
 import { selectHorseAlert } from '../../../store/notes/selectors';
-import { useGiverText } from '../useGiverText';
+import { useGivenByText } from '../useGivenByText';
 import { FeedItemRow } from './FeedItemRow';
 
 // Below this width, at the default text size, the button's title would leave no room for the horse's name.
@@ -51,7 +51,7 @@ function HorseRow({ horse, ...rowProps }) {
 }
 
 function CollapsedCard({ horse, logs, onPress }) {
-  const subtitle = `Given by ${useGiverText(logs)}`;
+  const subtitle = `Given by ${useGivenByText(logs)}`;
   return (
     <CardList>
       <HorseRow
@@ -79,7 +79,7 @@ export const FeedingCard = memo(function FeedingCard({ feeding, isCollapsible, o
 
   const bulkItems = items.filter((item, index) => !logs[index] && !item.isMedication);
   const bulkButton = bulkItems.length > 0 && (
-    <MarkAllButton horse={horse} onPress={() => rowProps.onGive(bulkItems)} />
+    <MarkAllButton horse={horse} onPress={() => rowProps.onCreateLogs(bulkItems)} />
   );
   return (
     <CardList>

@@ -31,7 +31,7 @@ export const FeedingList = memo(function FeedingList({ feedings, date, slot, isP
     [],
   );
 
-  const giveItems = useCallback(
+  const createLogs = useCallback(
     (items) => {
       expandHorse(items[0].horseId);
       dispatch(createFeedLogs({ items, date }));
@@ -53,7 +53,7 @@ export const FeedingList = memo(function FeedingList({ feedings, date, slot, isP
           isPastSlot={isPastSlot}
           isCollapsible={!expandedIds.has(feeding.id)}
           onExpand={expandHorse}
-          onGive={giveItems}
+          onCreateLogs={createLogs}
         />
       )}
     />

@@ -7,7 +7,7 @@ const SELECTION_TIMEOUT_MS = 30 * MINUTE_MS;
 
 /**
  * Returns `[slot, selectSlot]`. The slot follows the clock, except for a while after a selection, `{ slot, selectedAt }`.
- * Each tick selects its slot again, so a round that runs late does not change under the user's finger.
+ * Each new log selects its slot again, so a round that runs late does not change under the user's finger.
  */
 export function useRoundSlot(initialSelection) {
   const [selection, setSelection] = useState(initialSelection);

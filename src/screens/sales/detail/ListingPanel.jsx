@@ -10,7 +10,7 @@ import { selectUploads } from '../../../store/media/selectors';
 import { EnquiryRow } from '../EnquiryRow';
 import { ListingCover } from '../ListingCard';
 import { useListingSummary } from '../useListingSummary';
-import { AddressCard } from './AddressCard';
+import { PageUrlCard } from './PageUrlCard';
 import { PublishCard } from './PublishCard';
 import { StatusActions } from './StatusActions';
 
@@ -79,7 +79,7 @@ export function ListingPanel({ listing, onDelete }) {
         <UploadCard key={upload.id} upload={upload} />
       ))}
       {!horse && <Notice message={`${horseName} has been deleted, so this listing has no page.`} />}
-      {horse && isPublic && <AddressCard url={listing.publicUrl} horseName={horseName} />}
+      {horse && isPublic && <PageUrlCard url={listing.publicUrl} horseName={horseName} />}
       {horse && !isPublic && (
         <PublishCard listing={listing} horse={horse} mediaList={mediaList} onEdit={openEditor} />
       )}

@@ -24,7 +24,7 @@ function RequirementRow({ label, missingText, onPress }) {
   );
 }
 
-/** The server publishes its own copy, which must first have every edit that the manager sees. */
+/** The server publishes its own copy, which must first have every edit that the owner sees. */
 function getBlockingReason({ isComplete, isOnline, hasUnsentChanges }) {
   if (!isComplete) {
     return 'Add what’s missing, and then you can publish.';

@@ -22,9 +22,9 @@ function useInitialFields(horseId) {
   };
 }
 
-/** Route parameters: `{ horseId, listingId?, opensDetail? }`. With `opensDetail`, saving opens the listing. */
+/** Route parameters: `{ horseId, listingId?, shouldOpenDetail? }`. With `shouldOpenDetail`, saving opens the listing. */
 export function ListingEditScreen({ navigation, route }) {
-  const { horseId, listingId, opensDetail } = route.params;
+  const { horseId, listingId, shouldOpenDetail } = route.params;
   const dispatch = useDispatch();
   const store = useStore();
   const horseName = useSelector((state) => selectHorseName(state, horseId));
@@ -45,7 +45,7 @@ export function ListingEditScreen({ navigation, route }) {
 
   function handleSubmit(fields) {
     const savedListingId = dispatch(saveListing({ horseId, baseRecord, fields }));
-    if (opensDetail) {
+    if (shouldOpenDetail) {
       navigation.replace('ListingDetail', { listingId: savedListingId });
     } else {
       navigation.goBack();

@@ -27,7 +27,7 @@ export function ListingMediaField({ horseId, onPreparingChange }) {
         hint="The first photo is the cover. Videos can be up to 5 minutes and 500 MB."
         maxCount={MAX_LISTING_MEDIA_COUNT}
         limitMessage={MEDIA_LIMIT_MESSAGE}
-        allowsVideo
+        isVideoAllowed
         extraAction={profilePhotos.length > 0 && profileAction}
         onPreparingChange={onPreparingChange}
       />

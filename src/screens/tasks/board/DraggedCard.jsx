@@ -10,7 +10,7 @@ const MAX_TAB_OVERLAP = 24;
 // A card as wide as the screen would leave it if it followed the finger fully.
 const SINGLE_COLUMN_HORIZONTAL_FACTOR = 0.3;
 
-/** The lifted card, drawn above the board at the finger. */
+/** The dragged card, drawn above the board at the finger. */
 export function DraggedCard() {
   const styles = useStyles();
   const { drag, pointer } = useContext(DragContext);

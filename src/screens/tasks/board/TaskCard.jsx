@@ -5,7 +5,7 @@ import { QueuedBadge } from '../../../components/sync/QueuedBadge';
 import { CategoryBadge } from '../../../components/tasks/CategoryBadge';
 import { CATEGORY_STYLES } from '../../../components/tasks/categoryStyles';
 import { SkipButton } from '../../../components/tasks/SkipButton';
-import { TaskAdvice } from '../../../components/tasks/TaskAdvice';
+import { TaskNotes } from '../../../components/tasks/TaskNotes';
 import { TaskCheckbox } from '../../../components/tasks/TaskCheckbox';
 import { TaskTitle } from '../../../components/tasks/TaskTitle';
 import { useTaskSummary } from '../../../components/tasks/useTaskSummary';
@@ -77,8 +77,8 @@ export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
   const navigation = useNavigation();
   const summary = useTaskSummary(task);
   const { assigneeName, completionText, canMove, canSkip } = summary;
-  const ownerText = !canMove && assigneeName ? `${getShortName(assigneeName)}’s task` : null;
-  const footnote = completionText ?? ownerText;
+  const assigneeText = !canMove && assigneeName ? `${getShortName(assigneeName)}’s task` : null;
+  const footnote = completionText ?? assigneeText;
 
   return (
     <Card style={styles.card}>
@@ -105,7 +105,7 @@ export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
             <QueuedBadge recordId={task.id} />
           </Column>
         </Row>
-        <TaskAdvice task={task} />
+        <TaskNotes task={task} />
       </Touchable>
       {canSkip && <SkipButton task={task} />}
       <MenuButton

@@ -48,7 +48,7 @@ export function findDropTarget(geometry, point) {
   return { status, index: firstIndex + rows.filter(({ top, height }) => top + height / 2 < point.y).length };
 }
 
-/** Returns how far `row` moves to make room for the card from `source` at `target`. Each has `status` and `index`. */
+/** Returns how far `row` shifts for the card from `source` at `target`. Each has `status` and `index`. */
 export function getRowOffset(row, source, target) {
   'worklet';
   if (target.index === null || target.status !== row.status) {

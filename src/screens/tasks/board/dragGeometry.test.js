@@ -29,7 +29,7 @@ test.each([
   ['up', 'todo', 0, [80, 0, 0]],
   ['into another column', 'done', 2, [0, 80, 80]],
 ])(
-  'getRowOffset makes room for the second card dragged %s',
+  'getRowOffset shifts the rows for the second card dragged %s',
   (_description, status, targetIndex, expected) => {
     const source = { status: 'todo', index: 1, height: 80 };
 

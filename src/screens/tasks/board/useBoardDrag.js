@@ -13,40 +13,40 @@ import { findCard, findDropTarget, getEdgeScrollStep, getItemAtX } from './dragG
 
 export const LONG_PRESS_DURATION_MS = 300;
 const SCROLL_INTERVAL_MS = 16;
-// A card that is lifted near an edge does not scroll the list until it has moved this far.
+// A drag that starts near an edge does not scroll the list until it has moved this far.
 const MIN_SCROLL_DISTANCE = 16;
 
 /** Holds `{ drag, pointer, targetStatus, targetIndex }`. All but `drag` are shared values. */
 export const DragContext = createContext(null);
 
 /** A touch that moves before the long press ends fails this gesture, and scrolls the list instead. */
-function useLongPressPan({ pointer, onLift, onDrop }) {
+function useLongPressPan({ pointer, onDragStart, onDragEnd }) {
   return Gesture.Pan()
     .withTestId('task-drag')
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_DURATION_MS)
     .onStart(({ x, y }) => {
       pointer.set({ x, y });
-      scheduleOnRN(onLift, { x, y });
+      scheduleOnRN(onDragStart, { x, y });
     })
     .onUpdate(({ x, y }) => {
       pointer.set({ x, y });
     })
     .onEnd(({ x, y }, isReleased) => {
-      scheduleOnRN(onDrop, isReleased ? { x, y } : null);
+      scheduleOnRN(onDragEnd, isReleased ? { x, y } : null);
     });
 }
 
 /**
  * Returns the board's one drag `gesture`, which outlives the recycling of any card, and the value of DragContext.
- * `drag` holds `board` as it was at the lift, so that a teammate's edit cannot move the cards under the finger.
+ * `drag` holds `board` as it was at the start, so that a teammate's edit cannot move the cards under the finger.
  */
 export function useBoardDrag({ board, measureBoard, scrollList }) {
   const membership = useSelector(selectMembership);
   const moveTask = useMoveTask();
   const showToast = useToast();
   const [drag, setDrag] = useState(null);
-  // A drop can arrive before the lift has rendered.
+  // A drag can end before its start has rendered.
   const dragRef = useRef(null);
   const pointer = useSharedValue({ x: 0, y: 0 });
   const geometry = useSharedValue(null);
@@ -54,7 +54,7 @@ export function useBoardDrag({ board, measureBoard, scrollList }) {
   const targetStatus = useDerivedValue(() => target.get()?.status ?? null);
   const targetIndex = useDerivedValue(() => target.get()?.index ?? null);
 
-  function liftCard(startPoint) {
+  function startDrag(startPoint) {
     const startGeometry = measureBoard(board);
     const source = findCard(startGeometry, startPoint);
     if (!source) {
@@ -72,7 +72,7 @@ export function useBoardDrag({ board, measureBoard, scrollList }) {
   }
 
   /** `point` is null when the system cancels the gesture. */
-  function dropCard(point) {
+  function endDrag(point) {
     const endedDrag = dragRef.current;
     dragRef.current = null;
     setDrag(null);
@@ -105,7 +105,7 @@ export function useBoardDrag({ board, measureBoard, scrollList }) {
   }, [drag]);
 
   return {
-    gesture: useLongPressPan({ pointer, onLift: liftCard, onDrop: dropCard }),
+    gesture: useLongPressPan({ pointer, onDragStart: startDrag, onDragEnd: endDrag }),
     dragContext: useMemo(
       () => ({ drag, pointer, targetStatus, targetIndex }),
       [drag, pointer, targetStatus, targetIndex],

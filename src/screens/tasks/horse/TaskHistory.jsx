@@ -17,10 +17,10 @@ import { selectMemberName } from '../../../store/team/selectors';
 
 const HistoryItem = memo(function HistoryItem({ task, timeZone, isLast }) {
   const navigation = useNavigation();
-  const completerName = useSelector((state) => selectMemberName(state, task.completedBy));
+  const completedByName = useSelector((state) => selectMemberName(state, task.completedBy));
   const details = [
     TASK_CATEGORY_LABELS[task.category],
-    getShortName(completerName),
+    getShortName(completedByName),
     toClockTime(task.completedAt, timeZone),
   ];
   return (

@@ -62,7 +62,7 @@
     font-size: 1.25rem;
   }
 
-  .facts {
+  .attributes {
     grid-template-columns: 1fr 1fr;
     gap: 18px;
     margin-top: 24px;
@@ -139,7 +139,7 @@
     padding: 0;
   }
 
-  .facts {
+  .attributes {
     grid-template-columns: 1fr 1fr;
     gap: 6px;
     padding: 8px 0;

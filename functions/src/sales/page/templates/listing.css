@@ -111,7 +111,7 @@
   font-size: 1.0625rem;
 }
 
-.facts {
+.attributes {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(max(5.5rem, 30%), 1fr));
   gap: 12px 8px;
@@ -120,7 +120,7 @@
   border-block: 1px solid var(--border);
 }
 
-.facts dt,
+.attributes dt,
 .price span {
   color: var(--text-muted);
   font:
@@ -129,7 +129,7 @@
     sans-serif;
 }
 
-.facts dd,
+.attributes dd,
 .registrations dd {
   font-weight: 600;
 }

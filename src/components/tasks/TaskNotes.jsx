@@ -2,8 +2,8 @@ import { isOpenTask } from '../../domain/tasks/schema';
 import { HorseAlertLine } from '../horses/HorseAlertLine';
 import { Text } from '../ui';
 
-/** What to know before starting `task`: the first line of its notes, and its horses' alerts. */
-export function TaskAdvice({ task }) {
+/** The first line of the notes of `task`, and the alerts of its horses. */
+export function TaskNotes({ task }) {
   if (!isOpenTask(task)) {
     return null;
   }

@@ -25,7 +25,7 @@ function FoalingRow({ details, today }) {
 }
 
 /** The vet and farrier work of the next seven days, and the mares that are close to foaling. */
-export function ComingUpCard({ today }) {
+export function UpcomingCard({ today }) {
   const navigation = useNavigation();
   const openTaskBoard = useOpenTaskBoard();
   const visits = useSelector((state) => selectUpcomingVisits(state, today));

@@ -6,11 +6,11 @@ import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useToast } from '../../../hooks/useToast';
 import { shareListing } from '../shareListing';
 
-export function AddressCard({ url, horseName }) {
+export function PageUrlCard({ url, horseName }) {
   const showToast = useToast();
   const [openShareSheet] = useAsyncAction(() => shareListing({ horseName, url }));
   const openUrl = useOpenUrl();
-  const [copyAddress] = useAsyncAction(async () => {
+  const [copyUrl] = useAsyncAction(async () => {
     await setStringAsync(url);
     showToast({ message: 'Address copied' });
   });
@@ -33,7 +33,7 @@ export function AddressCard({ url, horseName }) {
           icon="content-copy"
           variant="tonal"
           isCompact
-          onPress={copyAddress}
+          onPress={copyUrl}
           style={styles.button}
         />
         <Button

@@ -4,14 +4,14 @@ import { toClockTime } from '../../domain/time/calendar';
 import { selectTimeZone } from '../../store/session/selectors';
 import { selectMemberName } from '../../store/team/selectors';
 
-function selectGiverText(state, logs) {
-  const giverIds = [...new Set(logs.map(({ givenBy }) => givenBy))];
-  const names = joinNames(giverIds.map((userId) => getShortName(selectMemberName(state, userId))));
+function selectGivenByText(state, logs) {
+  const authorIds = [...new Set(logs.map(({ givenBy }) => givenBy))];
+  const names = joinNames(authorIds.map((userId) => getShortName(selectMemberName(state, userId))));
   const lastGivenAt = Math.max(...logs.map(({ givenAt }) => givenAt));
   return `${names} at ${toClockTime(lastGivenAt, selectTimeZone(state))}`;
 }
 
 /** Returns "Tom at 06:52": who gave `logs` and when the last was given. The result is null without logs. */
-export function useGiverText(logs) {
-  return useSelector((state) => (logs.length > 0 ? selectGiverText(state, logs) : null));
+export function useGivenByText(logs) {
+  return useSelector((state) => (logs.length > 0 ? selectGivenByText(state, logs) : null));
 }

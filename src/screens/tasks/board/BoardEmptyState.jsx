@@ -4,7 +4,7 @@ import { DEFAULT_TASK_FILTERS } from '../../../domain/tasks/filters';
 import { selectIsStaff } from '../../../store/session/selectors';
 import { selectTasksByStatus } from '../../../store/tasks/selectors';
 
-export function EmptyBoard({ filters, onChange, onAdd }) {
+export function BoardEmptyState({ filters, onChange, onAdd }) {
   const isStaff = useSelector(selectIsStaff);
   const hasLaterTasks = useSelector((state) => selectTasksByStatus(state, 'todo').length > 0);
 
