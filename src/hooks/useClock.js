@@ -41,3 +41,8 @@ export function useClock(getValue) {
 export function useToday() {
   return useClock(toCalendarDate);
 }
+
+/** Returns `{ today, timeZone }`, which the formatters of instants take. */
+export function useCalendar() {
+  return { today: useToday(), timeZone: useSelector(selectTimeZone) };
+}

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
-import { isStaff } from '../domain/team/roles';
+import { filterAllowed, isStaff } from '../domain/team/roles';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { ChatListScreen } from '../screens/chat/ChatListScreen';
 import { HorsesScreen } from '../screens/horses/list/HorsesScreen';
@@ -31,7 +31,7 @@ export function MainTabs() {
   const isTablet = useIsTablet();
   const membership = useSelector(selectMembership);
   const isNewStable = useSelector(selectIsNewStable);
-  const tabs = TABS.filter(({ isAllowed }) => !isAllowed || isAllowed(membership));
+  const tabs = filterAllowed(TABS, membership);
 
   return (
     <Tabs.Navigator

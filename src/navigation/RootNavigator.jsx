@@ -3,11 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { AccessNoticeDialog } from '../components/sync/AccessNoticeDialog';
+import { filterAllowed } from '../domain/team/roles';
 import { selectMembership, selectSessionStatus } from '../store/session/selectors';
 import { useTheme } from '../theme/theme';
 import { PendingRoutes } from './PendingRoutes';
 import { ROUTES_BY_SESSION_STATUS } from './routes';
-import { useInvitationRefresh, usePushHandlers } from './useInboxEffects';
+import { useInvitationRefresh } from './useInvitationRefresh';
+import { usePushHandlers } from './usePushHandlers';
 
 const Stack = createNativeStackNavigator();
 
@@ -38,9 +40,7 @@ export function RootNavigator() {
   useInvitationRefresh();
   const sessionStatus = useSelector(selectSessionStatus);
   const membership = useSelector(selectMembership);
-  const routes = ROUTES_BY_SESSION_STATUS[sessionStatus].filter(
-    ({ isAllowed }) => !isAllowed || isAllowed(membership),
-  );
+  const routes = filterAllowed(ROUTES_BY_SESSION_STATUS[sessionStatus], membership);
 
   // The key discards the screens of the previous status or stable.
   return (

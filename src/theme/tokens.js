@@ -53,7 +53,8 @@ export const DARK_COLORS = {
   hillNear: '#467A5A',
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+// `inset` is the inner padding of cards, rows and inputs.
+export const SPACING = { xs: 4, sm: 8, md: 12, inset: 14, lg: 16, xl: 24, xxl: 32 };
 
 export const RADII = { control: 14, card: 18, sheet: 26, full: 999 };
 
@@ -62,6 +63,7 @@ export const SIZES = {
   input: 48,
   touchTarget: 44,
   chip: 36,
+  navigationBar: 60,
   floatingButton: 58,
   contentMaxWidth: 720,
   tabletMinWidth: 768,

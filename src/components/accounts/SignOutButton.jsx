@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { formatCount } from '../../domain/text/format';
 import { selectUnsentCount } from '../../store/accounts/selectors';
 import { signOut } from '../../store/session/thunks';
-import { ConfirmButton } from '../ConfirmButton';
+import { ConfirmButton } from '../ui';
 
 function getDialog(unsentCount) {
   if (unsentCount === 0) {

@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { joinNames } from '../../domain/text/format';
 import { selectHorseName } from '../../store/horses/selectors';
-import { selectHorseAlert } from '../../store/notes/selectors';
-import { selectAlertedHorseIds } from '../../store/tasks/selectors';
+import { selectAlertedHorseIds, selectHorseAlert } from '../../store/notes/selectors';
 import { Icon, Row, Text } from '../ui';
 
 function selectAlertText(state, horseIds) {
@@ -27,10 +26,10 @@ export function HorseAlertLine({ horseIds, lineCount = 2 }) {
   }
   return (
     <Row gap="xs" align="flex-start" style={styles.line}>
-      <Icon name="alert" size={16} color="accent" />
+      <Icon name="alert" size={16} color="danger" />
       <Text
         variant="captionStrong"
-        color="accent"
+        color="danger"
         aria-label={`Alert: ${alertText}`}
         numberOfLines={lineCount}
         style={styles.text}

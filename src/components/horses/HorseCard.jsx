@@ -1,36 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { formatHorseSummary, formatShortPedigree } from '../../domain/horses/summary';
 import { useToday } from '../../hooks/useClock';
-import { selectHorseAlert } from '../../store/notes/selectors';
-import { Badge, Card, Column, Icon, Row, Text } from '../ui';
+import { Badge, Card, Column, Row, Text } from '../ui';
+import { HorseAlertLine } from './HorseAlertLine';
 import { HorseBadges } from './HorseBadges';
 import { HorseThumbnail } from './HorseThumbnail';
 
 const MAX_VISIBLE_TAGS = 3;
-
-function AlertLine({ horseId }) {
-  const alert = useSelector((state) => selectHorseAlert(state, horseId));
-  if (!alert) {
-    return null;
-  }
-  return (
-    <Row gap="xs">
-      <Icon name="alert" size={14} color="danger" />
-      <Text
-        variant="captionStrong"
-        color="danger"
-        aria-label={`Alert: ${alert.text}`}
-        numberOfLines={1}
-        style={styles.alert}
-      >
-        {alert.text}
-      </Text>
-    </Row>
-  );
-}
 
 export const HorseCard = memo(function HorseCard({ horse }) {
   const navigation = useNavigation();
@@ -55,7 +33,7 @@ export const HorseCard = memo(function HorseCard({ horse }) {
               {breeding}
             </Text>
           )}
-          <AlertLine horseId={horse.id} />
+          <HorseAlertLine horseIds={[horse.id]} lineCount={1} />
           {horse.tags.length > 0 && (
             <Row gap="xs" isWrapping style={styles.tags}>
               {horse.tags.slice(0, MAX_VISIBLE_TAGS).map((tag) => (
@@ -73,6 +51,5 @@ export const HorseCard = memo(function HorseCard({ horse }) {
 const styles = StyleSheet.create({
   card: { padding: 10 },
   name: { flexGrow: 1, flexShrink: 1 },
-  alert: { flex: 1 },
   tags: { marginTop: 6 },
 });

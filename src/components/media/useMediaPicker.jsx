@@ -1,5 +1,6 @@
+import { openSettings } from 'expo-linking';
 import { useState } from 'react';
-import { Keyboard, Linking } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { getUserMessage } from '../../domain/errors';
 import { formatCount } from '../../domain/text/format';
@@ -7,7 +8,7 @@ import { useToast } from '../../hooks/useToast';
 import { pickMedia } from '../../store/media/thunks';
 import { ActionSheet } from '../ui';
 
-const SETTINGS_ACTION = { actionLabel: 'Settings', onAction: () => Linking.openSettings() };
+const SETTINGS_ACTION = { actionLabel: 'Settings', onAction: () => openSettings() };
 
 function describeErrors(errors) {
   return [`${formatCount(errors.length, 'file wasn’t', 'files weren’t')} added.`, ...new Set(errors)].join(

@@ -1,15 +1,12 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { toCalendarDate, toClockTime } from '../../domain/time/calendar';
 import { formatRelativeDate } from '../../domain/time/format';
-import { useToday } from '../../hooks/useClock';
-import { selectTimeZone } from '../../store/session/selectors';
+import { useCalendar } from '../../hooks/useClock';
 import { createStyles } from '../../theme/theme';
 import { Column, ListRow, Text } from '../ui';
 
 export function ReceivedTime({ receivedAt, isUnread }) {
-  const timeZone = useSelector(selectTimeZone);
-  const today = useToday();
+  const { today, timeZone } = useCalendar();
   const date = toCalendarDate(receivedAt, timeZone);
   return (
     <Text

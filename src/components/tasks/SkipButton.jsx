@@ -1,17 +1,15 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { toCalendarDate } from '../../domain/time/calendar';
 import { formatRelativeDate } from '../../domain/time/format';
-import { useToday } from '../../hooks/useClock';
+import { useCalendar } from '../../hooks/useClock';
 import { useToast } from '../../hooks/useToast';
-import { selectTimeZone } from '../../store/session/selectors';
 import { deleteTask, skipTask, updateTasks } from '../../store/tasks/thunks';
 import { Button } from '../ui';
 
 export function SkipButton({ task }) {
   const dispatch = useDispatch();
   const showToast = useToast();
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
+  const { today, timeZone } = useCalendar();
 
   function undoSkip() {
     const fields = { dueAt: task.dueAt, sortIndex: task.sortIndex };

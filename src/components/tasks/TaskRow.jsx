@@ -59,7 +59,7 @@ export const TaskRow = memo(function TaskRow({ task }) {
 });
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: 6, paddingRight: 14 },
+  row: { paddingLeft: 6, paddingRight: SPACING.inset },
   skip: { paddingTop: SPACING.md },
   text: { flexGrow: 1, flexShrink: 1 },
   content: { flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: SPACING.sm },

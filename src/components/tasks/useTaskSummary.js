@@ -3,9 +3,9 @@ import { formatDue, isOverdue } from '../../domain/tasks/dueDates';
 import { canEditTask, canMoveTask } from '../../domain/tasks/permissions';
 import { formatCount, getShortName } from '../../domain/text/format';
 import { formatInstant } from '../../domain/time/format';
-import { useToday } from '../../hooks/useClock';
+import { useCalendar } from '../../hooks/useClock';
 import { selectHorseName } from '../../store/horses/selectors';
-import { selectMembership, selectTimeZone } from '../../store/session/selectors';
+import { selectMembership } from '../../store/session/selectors';
 import { selectMemberName } from '../../store/team/selectors';
 
 /** A horse that is not shared with the user is counted and not named. */
@@ -20,22 +20,22 @@ function selectHorsesText(state, horseIds) {
 
 /** Returns the texts that describe `task`, each null where it does not apply, and what the user may do. */
 export function useTaskSummary(task) {
-  const clock = { today: useToday(), timeZone: useSelector(selectTimeZone) };
+  const calendar = useCalendar();
   const membership = useSelector(selectMembership);
   const horsesText = useSelector((state) => selectHorsesText(state, task.horseIds));
   const assigneeName = useSelector((state) => task.assigneeId && selectMemberName(state, task.assigneeId));
   const completedByName = useSelector(
     (state) => task.completedBy && selectMemberName(state, task.completedBy),
   );
-  const isTaskOverdue = isOverdue(task, clock);
+  const isTaskOverdue = isOverdue(task, calendar);
 
   return {
     horsesText,
     assigneeName,
-    dueText: formatDue(task, clock),
+    dueText: formatDue(task, calendar),
     completionText:
       completedByName &&
-      `Done by ${getShortName(completedByName)}, ${formatInstant(task.completedAt, clock)}`,
+      `Done by ${getShortName(completedByName)}, ${formatInstant(task.completedAt, calendar)}`,
     isOverdue: isTaskOverdue,
     canMove: canMoveTask(task, membership),
     canSkip: isTaskOverdue && task.recurrence !== 'none' && canEditTask(task, membership),

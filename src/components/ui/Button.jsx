@@ -12,12 +12,16 @@ const COLOR_BY_VARIANT = {
   danger: 'danger',
 };
 
-/** `variant` is "primary", "secondary", "tonal", "plain" or "danger". `isCompact` makes a pill for rows. */
+/**
+ * `variant` is "primary", "secondary", "tonal", "plain" or "danger". `isCompact` makes a pill for rows, and
+ * `isFlexible` takes a share of the remaining width of a `Row`.
+ */
 export function Button({
   title,
   icon,
   variant = 'primary',
   isCompact,
+  isFlexible,
   isLoading,
   isDisabled,
   label = title,
@@ -33,7 +37,13 @@ export function Button({
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, styles[variant], style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isFlexible && styles.flexible,
+        styles[variant],
+        style,
+      ]}
     >
       {isLoading && <ActivityIndicator size="small" color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} color={color} />}
@@ -56,6 +66,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, borderRadius: radii.full },
+  flexible: { flexGrow: 1 },
   title: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },

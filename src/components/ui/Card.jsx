@@ -47,7 +47,7 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-const useStyles = createStyles(({ colors, radii, shadows }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   card: {
     backgroundColor: colors.surface,
     borderRadius: radii.card,
@@ -55,8 +55,8 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     borderColor: colors.border,
     boxShadow: shadows.card,
   },
-  padded: { padding: 14 },
-  header: { minHeight: 46, paddingHorizontal: 14 },
+  padded: { padding: spacing.inset },
+  header: { minHeight: 46, paddingHorizontal: spacing.inset },
   title: { flex: 1 },
   divider: { height: 1, backgroundColor: colors.border },
 }));

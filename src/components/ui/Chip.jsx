@@ -49,6 +49,11 @@ export function ChipRow({ children }) {
   );
 }
 
+/** Chips that wrap onto further lines. */
+export function ChipGroup({ children }) {
+  return <View style={useStyles().group}>{children}</View>;
+}
+
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   target: { minHeight: sizes.touchTarget, maxWidth: 260, justifyContent: 'center' },
   chip: {
@@ -58,7 +63,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,
@@ -66,6 +71,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   title: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -51,7 +51,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     paddingVertical: 9,
   },
 }));

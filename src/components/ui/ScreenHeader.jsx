@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { createStyles } from '../../theme/theme';
-import { IconButton } from './IconButton';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/tokens';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** The large title of a screen, with its buttons as `children`. */
 export function ScreenHeader({ title, subtitle, children }) {
-  const styles = useStyles();
   return (
     <Row gap="md" style={styles.header}>
       <Column isFlexible>
@@ -25,57 +22,4 @@ export function ScreenHeader({ title, subtitle, children }) {
   );
 }
 
-function BackButton() {
-  const navigation = useNavigation();
-  return <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />;
-}
-
-export function CancelButton() {
-  const navigation = useNavigation();
-  return (
-    <Touchable label="Cancel" onPress={() => navigation.goBack()} style={useStyles().cancel}>
-      <Text variant="label" color="primary" maxFontSizeMultiplier={1.3}>
-        Cancel
-      </Text>
-    </Touchable>
-  );
-}
-
-/** The top bar of a pushed screen: Back or `leading`, an optional centred title, and buttons as `children`. */
-export function NavigationBar({
-  title,
-  subtitle,
-  titleVariant = 'button',
-  leading = <BackButton />,
-  children,
-}) {
-  const styles = useStyles();
-  return (
-    <Row gap="sm" style={styles.bar}>
-      <Row style={styles.side}>{leading}</Row>
-      <Column align="center" style={styles.title}>
-        {Boolean(title) && (
-          <Text variant={titleVariant} role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-        )}
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
-      <Row gap="md" justify="flex-end" style={styles.side}>
-        {children}
-      </Row>
-    </Row>
-  );
-}
-
-const useStyles = createStyles(({ sizes, spacing }) => ({
-  cancel: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  bar: { minHeight: 60, paddingHorizontal: spacing.lg },
-  side: { minWidth: 56 },
-  title: { flex: 1 },
-}));
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md } });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createStyles } from '../../theme/theme';
 import { Card } from './Card';
+import { ScreenBlock } from './Screen';
 import { Column, Row } from './Stack';
 
 /** Placeholder cards for a list whose first load has not finished. `imageSize` 0 omits the picture. */
@@ -20,6 +21,15 @@ export function SkeletonList({ rowCount = 5, imageSize = 72 }) {
         </Card>
       ))}
     </Column>
+  );
+}
+
+/** A `SkeletonList` within the screen's gutters. */
+export function ScreenSkeleton(skeletonProps) {
+  return (
+    <ScreenBlock>
+      <SkeletonList {...skeletonProps} />
+    </ScreenBlock>
   );
 }
 

@@ -85,6 +85,6 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flex: 1, paddingVertical: spacing.inset },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 }));

@@ -1,21 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
 import { View } from 'react-native';
-import { useToast } from '../../hooks/useToast';
+import { useCopyText } from '../../hooks/useCopyText';
 import { createStyles } from '../../theme/theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A label and its value in a `CardList`. With `copyText`, a tap copies that text. */
-export function ValueRow({ label, value, copyText }) {
+/** A label and its value in a `CardList`. With `copyValue`, a tap copies that. */
+export function ValueRow({ label, value, copyValue }) {
   const styles = useStyles();
-  const showToast = useToast();
-
-  async function copyValue() {
-    await setStringAsync(copyText);
-    showToast({ message: `${label} copied` });
-  }
+  const copyText = useCopyText();
 
   const content = (
     <Row isFlexible isWrapping justify="space-between" style={styles.content}>
@@ -25,11 +19,15 @@ export function ValueRow({ label, value, copyText }) {
       </Text>
     </Row>
   );
-  if (!copyText) {
+  if (!copyValue) {
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable label={`Copy ${label}, ${value}`} onPress={copyValue} style={styles.row}>
+    <Touchable
+      label={`Copy ${label}, ${value}`}
+      onPress={() => copyText(copyValue, label)}
+      style={styles.row}
+    >
       {content}
       <Icon name="content-copy" size={17} color="textMuted" />
     </Touchable>
@@ -42,7 +40,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     paddingVertical: spacing.sm,
   },
   content: { minWidth: 0, columnGap: spacing.sm },

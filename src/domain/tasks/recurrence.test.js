@@ -65,10 +65,10 @@ test.each([
 });
 
 describe('getSkipFields', () => {
-  const CLOCK = { today: '2027-01-09', timeZone: TIME_ZONE };
+  const CALENDAR = { today: '2027-01-09', timeZone: TIME_ZONE };
 
   test('moves a daily task to today', () => {
-    expect(getSkipFields(buildRecurringTask('2027-01-05T07:00Z'), CLOCK).dueAt).toBe(
+    expect(getSkipFields(buildRecurringTask('2027-01-05T07:00Z'), CALENDAR).dueAt).toBe(
       Date.parse('2027-01-09T07:00Z'),
     );
   });
@@ -76,12 +76,12 @@ describe('getSkipFields', () => {
   test('keeps the weekday of a weekly task', () => {
     const task = buildRecurringTask('2026-12-29T07:00Z', { recurrence: 'weekly' });
 
-    expect(getSkipFields(task, CLOCK).dueAt).toBe(Date.parse('2027-01-12T07:00Z'));
+    expect(getSkipFields(task, CALENDAR).dueAt).toBe(Date.parse('2027-01-12T07:00Z'));
   });
 
   test('returns null for a course that has ended', () => {
     expect(
-      getSkipFields(buildRecurringTask('2027-01-05T07:00Z', { recurrenceEndDate: '2027-01-08' }), CLOCK),
+      getSkipFields(buildRecurringTask('2027-01-05T07:00Z', { recurrenceEndDate: '2027-01-08' }), CALENDAR),
     ).toBeNull();
   });
 });

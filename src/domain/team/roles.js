@@ -20,3 +20,8 @@ export function isStaff(membership) {
 export function canReadHorse(membership, horseId) {
   return isStaff(membership) || membership.sharedHorseIds.includes(horseId);
 }
+
+/** Returns those of `items` that have no `isAllowed(membership)`, or whose one is true. */
+export function filterAllowed(items, membership) {
+  return items.filter(({ isAllowed }) => !isAllowed || isAllowed(membership));
+}

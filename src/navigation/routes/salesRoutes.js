@@ -1,8 +1,8 @@
 import { isOwner } from '../../domain/team/roles';
 import { ListingDetailScreen } from '../../screens/sales/detail/ListingDetailScreen';
 import { ListingEditScreen } from '../../screens/sales/edit/ListingEditScreen';
-import { EnquiryDetailScreen } from '../../screens/sales/EnquiryDetailScreen';
-import { ListingPreviewScreen } from '../../screens/sales/ListingPreviewScreen';
+import { EnquiryDetailScreen } from '../../screens/sales/enquiries/EnquiryDetailScreen';
+import { ListingPreviewScreen } from '../../screens/sales/preview/ListingPreviewScreen';
 import { SalesScreen } from '../../screens/sales/SalesScreen';
 
 export const SALES_ROUTES = [

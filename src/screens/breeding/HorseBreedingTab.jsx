@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, Section, SkeletonList } from '../../components/ui';
+import { usePagedItems } from '../../hooks/usePagedItems';
 import {
   selectActiveCycle,
   selectCycles,
@@ -26,6 +27,20 @@ function NewCycleButton({ horse }) {
         onPress={() => navigation.navigate('CycleEdit', { initialFields })}
       />
     )
+  );
+}
+
+function PagedSection({ title, records, renderRecord }) {
+  const { visibleItems, showNextPage } = usePagedItems(records);
+
+  if (records.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      {visibleItems.map(renderRecord)}
+      {showNextPage && <Button title="Show more" variant="secondary" onPress={showNextPage} />}
+    </Section>
   );
 }
 
@@ -60,20 +75,16 @@ export function HorseBreedingTab({ horseId }) {
   return (
     <>
       <NewCycleButton horse={horse} />
-      {cycles.length > 0 && (
-        <Section title={isMare ? 'Cycles' : 'Cycles sired'}>
-          {cycles.map((cycle) => (
-            <CycleCard key={cycle.id} cycle={cycle} />
-          ))}
-        </Section>
-      )}
-      {embryos.length > 0 && (
-        <Section title="Embryos">
-          {embryos.map((embryo) => (
-            <EmbryoCard key={embryo.id} embryo={embryo} />
-          ))}
-        </Section>
-      )}
+      <PagedSection
+        title={isMare ? 'Cycles' : 'Cycles sired'}
+        records={cycles}
+        renderRecord={(cycle) => <CycleCard key={cycle.id} cycle={cycle} />}
+      />
+      <PagedSection
+        title="Embryos"
+        records={embryos}
+        renderRecord={(embryo) => <EmbryoCard key={embryo.id} embryo={embryo} />}
+      />
     </>
   );
 }

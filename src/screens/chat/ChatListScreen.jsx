@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { GroupedList } from '../../components/GroupedList';
-import { useHorseOptions } from '../../components/horses/useHorseOptions';
+import { HorsePickerSheet } from '../../components/horses/HorsePickerSheet';
 import { PushPrompt } from '../../components/notifications/PushPrompt';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Button,
   EmptyState,
   FloatingButton,
-  OptionSheet,
+  GroupedList,
   Screen,
-  ScreenBlock,
   ScreenHeader,
-  SkeletonList,
-  useDeferredAction,
+  ScreenSkeleton,
 } from '../../components/ui';
 import { getChannel, STABLE_CHANNEL } from '../../domain/chat/channels';
 import { formatCount } from '../../domain/text/format';
@@ -50,11 +47,9 @@ export function ChatListScreen({ navigation }) {
   const isLoaded = useSelector(
     (state) => selectIsLoaded(state, 'channels') && selectIsLoaded(state, 'horses'),
   );
-  const horseOptions = useHorseOptions(useSelector(selectHorses));
+  const horses = useSelector(selectHorses);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { closeThenRun, handleHidden } = useDeferredAction(() => setIsPickerOpen(false));
-
-  const hasHorses = horseOptions.length > 0;
+  const hasHorses = horses.length > 0;
   const openPicker = () => setIsPickerOpen(true);
   const sections = [
     { items: isStaff ? [{ id: STABLE_CHANNEL }] : [], renderItem },
@@ -77,22 +72,16 @@ export function ChatListScreen({ navigation }) {
           }
         />
       ) : (
-        <ScreenBlock>
-          <SkeletonList imageSize={52} />
-        </ScreenBlock>
+        <ScreenSkeleton imageSize={52} />
       )}
       {hasHorses && (
         <FloatingButton label="Open a horse’s thread" icon="chat-plus-outline" onPress={openPicker} />
       )}
-      <OptionSheet
+      <HorsePickerSheet
         isVisible={isPickerOpen}
-        title="Which horse?"
-        options={horseOptions}
-        onChange={(horseId) =>
-          closeThenRun(() => navigation.navigate('ChatThread', { channel: getChannel(horseId) }))
-        }
+        horses={horses}
+        onSelect={(horseId) => navigation.navigate('ChatThread', { channel: getChannel(horseId) })}
         onClose={() => setIsPickerOpen(false)}
-        onHidden={handleHidden}
       />
     </Screen>
   );

@@ -3,8 +3,8 @@ import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
+import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { Divider, Screen } from '../../components/ui';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { evictEarlierMessages } from '../../store/chat/messageCache';
 import { selectIsChannelAvailable } from '../../store/chat/selectors';
@@ -44,7 +44,11 @@ function Thread({ channel }) {
 export function ChatThreadScreen({ route }) {
   const { channel } = route.params;
   const isAvailable = useSelector((state) => selectIsChannelAvailable(state, channel));
-  return isAvailable ? <Thread key={channel} channel={channel} /> : <UnavailableScreen recordName="thread" />;
+  return isAvailable ? (
+    <Thread key={channel} channel={channel} />
+  ) : (
+    <MissingRecordScreen recordName="thread" />
+  );
 }
 
 const styles = StyleSheet.create({ body: { flex: 1 } });

@@ -1,15 +1,16 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmButton } from '../../components/ConfirmButton';
-import { LinkedHorses } from '../../components/LinkedHorses';
-import { PersonHeader } from '../../components/PersonHeader';
+import { LinkedHorses } from '../../components/horses/LinkedHorses';
+import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { QueuedBadge } from '../../components/sync/QueuedBadge';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Badge,
   Card,
   CardList,
+  ConfirmButton,
   IconButton,
   NavigationBar,
+  PersonHeader,
   Screen,
   ScreenScrollView,
   Section,
@@ -17,7 +18,6 @@ import {
   ValueRow,
   WaveBackground,
 } from '../../components/ui';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { CONTACT_TYPE_LABELS } from '../../domain/contacts/schema';
 import { selectContact } from '../../store/contacts/selectors';
 import { deleteContact } from '../../store/contacts/thunks';
@@ -39,7 +39,7 @@ export function ContactDetailScreen({ navigation, route }) {
   const isOwner = useSelector(selectIsOwner);
 
   if (!contact) {
-    return <UnavailableScreen recordName="contact" />;
+    return <MissingRecordScreen recordName="contact" />;
   }
   const { name, type, company, phone, email, notes, horseIds } = contact;
 
@@ -73,8 +73,8 @@ export function ContactDetailScreen({ navigation, route }) {
         <ContactActions contact={contact} />
         {(phone || email) && (
           <CardList>
-            {phone && <ValueRow label="Phone" value={phone} copyText={phone} />}
-            {email && <ValueRow label="Email" value={email} copyText={email} />}
+            {phone && <ValueRow label="Phone" value={phone} copyValue={phone} />}
+            {email && <ValueRow label="Email" value={email} copyValue={email} />}
           </CardList>
         )}
         {notes && (

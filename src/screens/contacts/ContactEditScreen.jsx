@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { useHorseOptions } from '../../components/horses/useHorseOptions';
-import { ChipField, EmailField, FormCard, FormScreen, SelectField, TextField } from '../../components/ui';
+import { HorsesField } from '../../components/horses/HorsesField';
+import { ChipField, EmailField, FormCard, FormScreen, TextField } from '../../components/ui';
 import { contactFormSchema, toContactFormValues } from '../../domain/contacts/formSchema';
 import { CONTACT_TYPE_LABELS, describeContactReaders } from '../../domain/contacts/schema';
 import { toOptions } from '../../domain/forms/inputSchemas';
@@ -14,7 +14,7 @@ export function ContactEditScreen({ navigation, route }) {
   const { contactId, initialFields } = route.params ?? {};
   const dispatch = useDispatch();
   const record = useSelector((state) => selectContact(state, contactId));
-  const horseOptions = useHorseOptions(useSelector(selectHorses));
+  const horses = useSelector(selectHorses);
   const { form, baseRecord } = useRecordForm({
     record,
     schema: contactFormSchema,
@@ -49,13 +49,7 @@ export function ContactEditScreen({ navigation, route }) {
         <EmailField autoComplete="off" />
       </FormCard>
       <FormCard title="More">
-        <SelectField
-          name="horseIds"
-          label="Linked horses"
-          placeholder="None"
-          options={horseOptions}
-          isMultiple
-        />
+        <HorsesField label="Linked horses" placeholder="None" horses={horses} />
         <TextField name="notes" label="Notes" multiline />
       </FormCard>
     </FormScreen>

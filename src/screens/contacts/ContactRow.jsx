@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { ActionRow } from '../../components/ActionRow';
 import { QueuedBadge } from '../../components/sync/QueuedBadge';
-import { Avatar, IconButton, IconTile } from '../../components/ui';
+import { ActionRow, Avatar, IconButton, IconTile } from '../../components/ui';
 import { getContactUrls } from '../../domain/contacts/links';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 

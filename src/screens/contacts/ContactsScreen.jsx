@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { GroupedList } from '../../components/GroupedList';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Button,
   EmptyState,
   FloatingButton,
+  GroupedList,
   NavigationBar,
   NoMatchState,
   Screen,
   ScreenBlock,
   ScreenHeader,
+  ScreenSkeleton,
   SearchField,
-  SkeletonList,
 } from '../../components/ui';
 import { searchContactEntries } from '../../domain/contacts/search';
 import { formatCount } from '../../domain/text/format';
@@ -66,11 +66,7 @@ function ContactsEmptyState() {
   const isLoaded = useSelector((state) => selectIsLoaded(state, 'contacts'));
 
   if (!isLoaded) {
-    return (
-      <ScreenBlock>
-        <SkeletonList imageSize={40} />
-      </ScreenBlock>
-    );
+    return <ScreenSkeleton imageSize={40} />;
   }
   if (!isOwner) {
     return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { OfflineNotice } from '../../components/OfflineNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import {
   Badge,
   Button,

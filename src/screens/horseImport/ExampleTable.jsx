@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CardList, Row, Text } from '../../components/ui';
+import { SPACING } from '../../theme/tokens';
 
 const EXAMPLE_ROWS = [
   ['Name', 'Sex', 'Born', 'Height'],
@@ -29,4 +30,7 @@ export function ExampleTable() {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: 10 }, cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.inset, paddingVertical: 10 },
+  cell: { flex: 1 },
+});

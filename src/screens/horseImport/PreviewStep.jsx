@@ -9,7 +9,6 @@ import {
   ProgressBar,
   Screen,
   ScreenFooter,
-  ScreenList,
   SkeletonList,
 } from '../../components/ui';
 import { formatCount } from '../../domain/text/format';
@@ -17,7 +16,7 @@ import { useToast } from '../../hooks/useToast';
 import { importHorses } from '../../store/horseImport/thunks';
 import { SPACING } from '../../theme/tokens';
 import { ColumnsCard } from './ColumnsCard';
-import { buildPreviewRows, PreviewRow } from './PreviewRows';
+import { PreviewList } from './PreviewList';
 import { QuestionCard } from './QuestionCard';
 import { SheetPicker } from './SheetPicker';
 import { useImportPreview } from './useImportPreview';
@@ -90,12 +89,7 @@ export function PreviewStep({ spreadsheet, onChange }) {
       <NavigationBar title="Check the import" subtitle={spreadsheet.fileName}>
         <IconButton icon="file-replace-outline" label="Choose another file" onPress={() => onChange(null)} />
       </NavigationBar>
-      <ScreenList
-        data={preview ? buildPreviewRows(preview) : []}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) => <PreviewRow row={item} />}
-        ListHeaderComponent={header}
-      />
+      <PreviewList preview={preview} header={header} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
-import { Card, Chip, Column, IconTile, Row, Text } from '../../components/ui';
+import { Card, Chip, ChipGroup, Column, IconTile, Row, Text } from '../../components/ui';
 import { formatCount } from '../../domain/text/format';
-import { SPACING } from '../../theme/tokens';
 
 function formatRowNumbers([firstRowNumber, ...otherRowNumbers]) {
   const suffix = otherRowNumbers.length > 0 ? ` and ${formatCount(otherRowNumbers.length, 'other')}` : '';
@@ -21,7 +20,7 @@ export function QuestionCard({ question, answer, onAnswer }) {
             </Text>
           </Column>
         </Row>
-        <Row isWrapping style={{ columnGap: SPACING.sm }}>
+        <ChipGroup>
           {question.options.map(({ value, label }) => (
             <Chip
               key={label}
@@ -30,7 +29,7 @@ export function QuestionCard({ question, answer, onAnswer }) {
               onPress={() => onAnswer(question, value)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </Column>
     </Card>
   );

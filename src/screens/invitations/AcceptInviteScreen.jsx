@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { OfflineNotice } from '../../components/OfflineNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import {
   Button,
   EmptyState,

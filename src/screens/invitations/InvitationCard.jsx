@@ -1,6 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmButton } from '../../components/ConfirmButton';
-import { Button, CardList, Column, EmptyState, ValueRow } from '../../components/ui';
+import { Button, CardList, Column, ConfirmButton, EmptyState, ValueRow } from '../../components/ui';
 import { describeExpiry } from '../../domain/team/invitations';
 import { ROLE_LABELS } from '../../domain/team/roles';
 import { formatCount } from '../../domain/text/format';

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MediaPager } from '../../components/media/MediaPager';
 import { useMediaList } from '../../components/media/useMediaList';
+import { MissingRecordScreen } from '../../components/sync/MissingRecordScreen';
 import { Badge, IconButton, Row } from '../../components/ui';
-import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { createStyles, ThemeContext, THEMES } from '../../theme/theme';
 import { PhotoPage, VideoPage } from './ViewerPages';
 
@@ -20,7 +20,7 @@ export function MediaViewerScreen({ navigation, route }) {
   const [isZoomed, setIsZoomed] = useState(false);
 
   if (mediaList.length === 0) {
-    return <UnavailableScreen recordName="photo" />;
+    return <MissingRecordScreen recordName="photo" />;
   }
 
   const index = Math.min(selectedIndex, mediaList.length - 1);

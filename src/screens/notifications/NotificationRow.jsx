@@ -5,7 +5,7 @@ import { IconTile } from '../../components/ui';
 import { getNotificationTarget } from '../../domain/notifications/notifications';
 import { joinDetails } from '../../domain/text/format';
 import { openNotification } from '../../store/notifications/thunks';
-import { selectStableId, selectStables } from '../../store/session/selectors';
+import { selectOtherStableName } from '../../store/stables/selectors';
 
 const TILE_BY_TYPE = {
   mention: { icon: 'at', tone: 'primary' },
@@ -17,9 +17,7 @@ const TILE_BY_TYPE = {
 export const NotificationRow = memo(function NotificationRow({ notification }) {
   const { stableId, type, title, body, read, createdAt } = notification;
   const dispatch = useDispatch();
-  const otherStableName = useSelector(
-    (state) => stableId !== selectStableId(state) && selectStables(state)[stableId]?.name,
-  );
+  const otherStableName = useSelector((state) => selectOtherStableName(state, stableId));
   return (
     <InboxRow
       title={title}

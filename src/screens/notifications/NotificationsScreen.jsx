@@ -1,8 +1,15 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { GroupedList } from '../../components/GroupedList';
 import { PushPrompt } from '../../components/notifications/PushPrompt';
 import { SyncBanner } from '../../components/sync/SyncBanner';
-import { Button, EmptyState, NavigationBar, Screen, ScreenHeader, SkeletonList } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  GroupedList,
+  NavigationBar,
+  Screen,
+  ScreenHeader,
+  SkeletonList,
+} from '../../components/ui';
 import {
   selectAreNotificationsLoaded,
   selectNotifications,

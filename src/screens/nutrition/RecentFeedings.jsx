@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FetchNotice } from '../../components/history/FetchNotice';
+import { FetchNotice } from '../../components/sync/FetchNotice';
 import { CardList, Column, Row, Section, Text } from '../../components/ui';
 import { groupByKey, sortByKey } from '../../domain/arrays';
 import { formatQuantity } from '../../domain/nutrition/amount';
@@ -13,6 +13,7 @@ import { formatRelativeDate } from '../../domain/time/format';
 import { useFetchedRecords } from '../../hooks/useFetchedRecords';
 import { selectFeedLogs } from '../../store/nutrition/selectors';
 import { selectStableId } from '../../store/session/selectors';
+import { SPACING } from '../../theme/tokens';
 import { useGivenByText } from './useGivenByText';
 
 const RECENT_DAY_COUNT = 7;
@@ -59,4 +60,4 @@ export function RecentFeedings({ horseId, today }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: 10 } });
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACING.inset, paddingVertical: 10 } });

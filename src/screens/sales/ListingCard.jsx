@@ -1,37 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ActionRow } from '../../components/ActionRow';
 import { MediaImage } from '../../components/media/MediaImage';
 import { QueuedBadge } from '../../components/sync/QueuedBadge';
-import { Button, CardList, Column, ListRow, Logo, Row, Touchable } from '../../components/ui';
+import { ActionRow, Button, CardList, Column, ListRow, Logo, Touchable } from '../../components/ui';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { createStyles } from '../../theme/theme';
-import { EnquiryRow } from './EnquiryRow';
+import { EnquiryRow } from './enquiries/EnquiryRow';
+import { ListingCover } from './ListingCover';
 import { ListingStatusBadge } from './ListingStatusBadge';
 import { shareListing } from './shareListing';
 import { useListingSummary } from './useListingSummary';
 
 const MAX_ENQUIRY_COUNT = 3;
-
-/** The cover photo across the top of a card, with the listing's status on it. */
-export function ListingCover({ listing, cover, isFullSize }) {
-  const styles = useStyles();
-  return (
-    <View>
-      <MediaImage
-        media={cover}
-        isFullSize={isFullSize}
-        placeholder={<Logo size={72} />}
-        style={styles.cover}
-      />
-      <Row gap="xs" style={styles.coverBadges}>
-        <ListingStatusBadge status={listing.status} />
-        <QueuedBadge recordId={listing.id} />
-      </Row>
-    </View>
-  );
-}
 
 function PublishedHeader({ listing, summary: { horseName, caption, cover }, onPress }) {
   const [openShareSheet] = useAsyncAction(() => shareListing({ horseName, url: listing.publicUrl }));
@@ -99,14 +80,6 @@ export const ListingCard = memo(function ListingCard({ listing }) {
 });
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  cover: {
-    width: '100%',
-    aspectRatio: 1.65,
-    borderTopLeftRadius: radii.card - 1,
-    borderTopRightRadius: radii.card - 1,
-    backgroundColor: colors.primaryMuted,
-  },
-  coverBadges: { position: 'absolute', top: 10, left: 10 },
   compactRow: { paddingHorizontal: 10, paddingVertical: 10 },
   thumbnail: { width: 64, height: 64, borderRadius: radii.control, backgroundColor: colors.primaryMuted },
 }));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useHorseOptions } from '../../components/horses/useHorseOptions';
+import { HorsePickerSheet } from '../../components/horses/HorsePickerSheet';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Button,
@@ -9,13 +9,11 @@ import {
   EmptyState,
   IconButton,
   NavigationBar,
-  OptionSheet,
   Screen,
   ScreenBlock,
   ScreenHeader,
   ScreenList,
-  SkeletonList,
-  useDeferredAction,
+  ScreenSkeleton,
 } from '../../components/ui';
 import { groupByKey } from '../../domain/arrays';
 import { LISTING_STATUS_LABELS } from '../../domain/sales/schema';
@@ -72,9 +70,7 @@ function ListingsEmptyState({ onAdd }) {
       <Button title="Sell a horse" icon="plus" onPress={onAdd} />
     </EmptyState>
   ) : (
-    <ScreenBlock>
-      <SkeletonList rowCount={3} />
-    </ScreenBlock>
+    <ScreenSkeleton rowCount={3} />
   );
 }
 
@@ -82,11 +78,9 @@ export function SalesScreen({ navigation }) {
   const stable = useSelector(selectStable);
   const listings = useSelector(selectListings);
   const unreadCount = useSelector(selectUnreadEnquiryCount);
-  const horseOptions = useHorseOptions(useSelector(selectListableHorses));
+  const horses = useSelector(selectListableHorses);
   const [isHorseSheetOpen, setIsHorseSheetOpen] = useState(false);
   const openHorseSheet = () => setIsHorseSheetOpen(true);
-  const closeHorseSheet = () => setIsHorseSheetOpen(false);
-  const { closeThenRun, handleHidden } = useDeferredAction(closeHorseSheet);
 
   return (
     <Screen>
@@ -103,16 +97,12 @@ export function SalesScreen({ navigation }) {
       ) : (
         <ListingsEmptyState onAdd={openHorseSheet} />
       )}
-      <OptionSheet
+      <HorsePickerSheet
         isVisible={isHorseSheetOpen}
-        title="Which horse?"
-        options={horseOptions}
+        horses={horses}
         emptyMessage="There’s no horse left to list. Add one on the Horses tab first."
-        onChange={(horseId) =>
-          closeThenRun(() => navigation.navigate('ListingEdit', { horseId, shouldOpenDetail: true }))
-        }
-        onClose={closeHorseSheet}
-        onHidden={handleHidden}
+        onSelect={(horseId) => navigation.navigate('ListingEdit', { horseId, shouldOpenDetail: true })}
+        onClose={() => setIsHorseSheetOpen(false)}
       />
     </Screen>
   );

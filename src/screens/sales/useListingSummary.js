@@ -1,15 +1,13 @@
 import { useSelector } from 'react-redux';
 import { useMediaList } from '../../components/media/useMediaList';
 import { formatListingSummary } from '../../domain/sales/listings';
-import { useToday } from '../../hooks/useClock';
+import { useCalendar } from '../../hooks/useClock';
 import { selectHorseName } from '../../store/horses/selectors';
 import { selectListingEnquiries } from '../../store/sales/selectors';
-import { selectTimeZone } from '../../store/session/selectors';
 
 /** Returns what the card and the detail of `listing` both show. */
 export function useListingSummary(listing) {
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
+  const { today, timeZone } = useCalendar();
   const horseName = useSelector((state) => selectHorseName(state, listing.horseId)) ?? 'Unknown horse';
   const enquiries = useSelector((state) => selectListingEnquiries(state, listing.id));
   const mediaList = useMediaList(listing.mediaIds);

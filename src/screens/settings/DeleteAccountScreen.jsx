@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { OnlineFormScreen } from '../../components/OnlineFormScreen';
+import { OnlineFormScreen } from '../../components/sync/OnlineFormScreen';
 import {
   Button,
   EmptyState,

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { OnlineFormScreen } from '../../components/OnlineFormScreen';
+import { OnlineFormScreen } from '../../components/sync/OnlineFormScreen';
 import { EmptyState, FormCard, Notice, TextField } from '../../components/ui';
 import { createDeletionFormSchema } from '../../domain/stables/formSchema';
 import { useSchemaForm } from '../../hooks/useSchemaForm';

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openSettings } from 'expo-linking';
 import { useDispatch, useSelector } from 'react-redux';
 import { CardList, Section, SegmentedControl } from '../../components/ui';
 import { toOptions } from '../../domain/forms/inputSchemas';
@@ -20,7 +20,7 @@ export function PhoneSections() {
 
   // After the first answer, only the system settings can change the permission.
   const changePushPermission = () =>
-    pushPermission === 'undetermined' ? dispatch(requestPushPermission()) : Linking.openSettings();
+    pushPermission === 'undetermined' ? dispatch(requestPushPermission()) : openSettings();
 
   return (
     <>

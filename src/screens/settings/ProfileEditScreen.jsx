@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { OnlineFormScreen } from '../../components/OnlineFormScreen';
+import { OnlineFormScreen } from '../../components/sync/OnlineFormScreen';
 import { CardList, FormCard, TextField, ValueRow } from '../../components/ui';
 import { profileFormSchema } from '../../domain/accounts/formSchema';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -28,7 +28,7 @@ export function ProfileEditScreen({ navigation }) {
         />
       </FormCard>
       <CardList>
-        <ValueRow label="Email" value={email} copyText={email} />
+        <ValueRow label="Email" value={email} copyValue={email} />
       </CardList>
     </OnlineFormScreen>
   );

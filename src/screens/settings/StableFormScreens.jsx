@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { OnlineFormScreen } from '../../components/OnlineFormScreen';
 import { StableFields } from '../../components/stables/StableFields';
 import { useStableForm } from '../../components/stables/useStableForm';
+import { OnlineFormScreen } from '../../components/sync/OnlineFormScreen';
 import { FormCard } from '../../components/ui';
 import { selectStable } from '../../store/session/selectors';
 import { createStable, updateStable } from '../../store/stables/thunks';

@@ -3,13 +3,12 @@ import { UploadCard } from '../../components/media/UploadCard';
 import { ConflictPrompt } from '../../components/sync/ConflictPrompt';
 import {
   EmptyState,
+  GroupedList,
   NavigationBar,
   Notice,
   Screen,
   ScreenBlock,
   ScreenHeader,
-  ScreenList,
-  SectionHeader,
 } from '../../components/ui';
 import { selectUploads } from '../../store/media/selectors';
 import { selectHasUnreadableQueue, selectMutations, selectRejections } from '../../store/mutations/selectors';
@@ -17,21 +16,9 @@ import { selectIsOnline } from '../../store/session/selectors';
 import { MutationCard } from './MutationCard';
 import { RejectionCard } from './RejectionCard';
 
-const RENDERER_BY_ROW_TYPE = {
-  header: (title) => <SectionHeader title={title} />,
-  mutation: (mutation) => <MutationCard mutation={mutation} />,
-  rejection: (rejection) => <RejectionCard rejection={rejection} />,
-  upload: (upload) => <UploadCard upload={upload} />,
-};
-
-function buildSection(title, type, values) {
-  const rows = values.map((value) => ({ id: value.id, type, value }));
-  return rows.length > 0 ? [{ id: title, type: 'header', value: title }, ...rows] : [];
-}
-
-function renderRow({ item: { type, value } }) {
-  return RENDERER_BY_ROW_TYPE[type](value);
-}
+const renderMutation = (mutation) => <MutationCard mutation={mutation} />;
+const renderRejection = (rejection) => <RejectionCard rejection={rejection} />;
+const renderUpload = (upload) => <UploadCard upload={upload} />;
 
 export function SyncScreen() {
   const isOnline = useSelector(selectIsOnline);
@@ -39,19 +26,19 @@ export function SyncScreen() {
   const rejections = useSelector(selectRejections);
   const uploads = useSelector(selectUploads);
   const hasUnreadableQueue = useSelector(selectHasUnreadableQueue);
-  const rows = [
-    ...buildSection(
-      'Needs your decision',
-      'mutation',
-      mutations.filter(({ conflict }) => conflict),
-    ),
-    ...buildSection('Not saved', 'rejection', rejections),
-    ...buildSection(
-      'Waiting to send',
-      'mutation',
-      mutations.filter(({ conflict }) => !conflict),
-    ),
-    ...buildSection('Photos and videos', 'upload', uploads),
+  const sections = [
+    {
+      title: 'Needs your decision',
+      items: mutations.filter(({ conflict }) => conflict),
+      renderItem: renderMutation,
+    },
+    { title: 'Not saved', items: rejections, renderItem: renderRejection },
+    {
+      title: 'Waiting to send',
+      items: mutations.filter(({ conflict }) => !conflict),
+      renderItem: renderMutation,
+    },
+    { title: 'Photos and videos', items: uploads, renderItem: renderUpload },
   ];
 
   return (
@@ -70,8 +57,8 @@ export function SyncScreen() {
           />
         </ScreenBlock>
       )}
-      {rows.length > 0 ? (
-        <ScreenList data={rows} getItemType={({ type }) => type} renderItem={renderRow} />
+      {sections.some(({ items }) => items.length > 0) ? (
+        <GroupedList sections={sections} hasSeparateCards />
       ) : (
         <EmptyState
           icon="cloud-check-outline"

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { Button, CardList, EmptyState, Row, Section, SkeletonList } from '../../components/ui';
@@ -23,14 +22,14 @@ function TaskButtons({ horse }) {
         title="Log training"
         icon="horse-human"
         variant="tonal"
-        style={styles.button}
+        isFlexible
         onPress={() => setIsLogging(true)}
       />
       <Button
         title="Add a task"
         icon="plus"
         variant="secondary"
-        style={styles.button}
+        isFlexible
         onPress={() => navigation.navigate('TaskEdit', { initialFields: { horseIds: [horse.id] } })}
       />
       <LogTrainingSheet horse={horse} isVisible={isLogging} onClose={() => setIsLogging(false)} />
@@ -77,5 +76,3 @@ export function HorseTasksTab({ horseId }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

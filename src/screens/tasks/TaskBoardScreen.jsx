@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { FetchNotice } from '../../components/history/FetchNotice';
+import { FetchNotice } from '../../components/sync/FetchNotice';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   FloatingButton,
@@ -18,8 +18,8 @@ import { selectIsOwner, selectIsStaff, selectStable } from '../../store/session/
 import { selectTaskBoard } from '../../store/tasks/selectors';
 import { Board } from './board/Board';
 import { BoardDatePicker } from './board/BoardDatePicker';
-import { BoardFilters } from './board/BoardFilters';
 import { BoardEmptyState } from './board/BoardEmptyState';
+import { BoardFilters } from './board/BoardFilters';
 import { ReassignButton } from './board/ReassignButton';
 import { usePastTasks } from './board/usePastTasks';
 

@@ -1,16 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { useHorseOptions } from '../../components/horses/useHorseOptions';
-import {
-  Button,
-  CardList,
-  CheckCircle,
-  FormCard,
-  IconTile,
-  ListRow,
-  Section,
-  SelectField,
-} from '../../components/ui';
+import { HorsesField } from '../../components/horses/HorsesField';
+import { CardList, CheckCircle, FormCard, IconTile, ListRow, Section } from '../../components/ui';
 import { ASSIGNABLE_ROLES, ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../domain/team/roles';
 import { selectHorses } from '../../store/horses/selectors';
 
@@ -20,31 +11,15 @@ const TILE_BY_ROLE = {
 };
 
 function SharedHorsesField() {
-  const { field } = useController({ name: 'sharedHorseIds' });
-  const horses = useSelector(selectHorses);
-  const options = useHorseOptions(horses);
-  const selectedIds = new Set(field.value);
-  const isEveryHorseSelected = horses.every(({ id }) => selectedIds.has(id));
-
-  const selectAllButton = horses.length > 1 && (
-    <Button
-      title={isEveryHorseSelected ? 'Select none' : 'Select all'}
-      variant="tonal"
-      isCompact
-      onPress={() => field.onChange(isEveryHorseSelected ? [] : horses.map(({ id }) => id))}
-    />
-  );
   return (
     <FormCard>
-      <SelectField
+      <HorsesField
         name="sharedHorseIds"
         label="Shared horses"
         placeholder="None yet"
         hint="They can read each horse’s profile, notes and thread. They never see sales, contacts or the stable chat."
         emptyMessage="Add a horse first. You can share it at any time."
-        options={options}
-        header={selectAllButton}
-        isMultiple
+        horses={useSelector(selectHorses)}
       />
     </FormCard>
   );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ActionRow } from '../../components/ActionRow';
-import { ActionSheet, Button, ConfirmDialog, IconTile } from '../../components/ui';
+import { ActionRow, ActionSheet, Button, ConfirmDialog, IconTile } from '../../components/ui';
 import { describeExpiry, INVITATION_LIFETIME_DAYS } from '../../domain/team/invitations';
 import { ROLE_LABELS } from '../../domain/team/roles';
 import { joinDetails } from '../../domain/text/format';

@@ -1,4 +1,4 @@
-import { OnlineFormScreen } from '../../components/OnlineFormScreen';
+import { OnlineFormScreen } from '../../components/sync/OnlineFormScreen';
 import { EmailField, FormCard } from '../../components/ui';
 import { invitationFormSchema } from '../../domain/team/formSchema';
 import { INVITATION_LIFETIME_DAYS } from '../../domain/team/invitations';

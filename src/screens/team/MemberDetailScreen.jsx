@@ -1,15 +1,15 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmButton } from '../../components/ConfirmButton';
-import { LinkedHorses } from '../../components/LinkedHorses';
-import { OfflineNotice } from '../../components/OfflineNotice';
-import { PersonHeader } from '../../components/PersonHeader';
+import { LinkedHorses } from '../../components/horses/LinkedHorses';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { RoleBadge } from '../../components/team/RoleBadge';
 import {
   CardList,
+  ConfirmButton,
   IconTile,
   ListRow,
   NavigationBar,
   Notice,
+  PersonHeader,
   Screen,
   ScreenScrollView,
   Section,

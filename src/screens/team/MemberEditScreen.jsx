@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { OnlineFormScreen } from '../../components/OnlineFormScreen';
+import { OnlineFormScreen } from '../../components/sync/OnlineFormScreen';
 import { accessFormSchema } from '../../domain/team/formSchema';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { selectMember } from '../../store/team/selectors';

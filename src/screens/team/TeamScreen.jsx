@@ -1,19 +1,18 @@
 import { useSelector } from 'react-redux';
-import { GroupedList } from '../../components/GroupedList';
-import { OfflineNotice } from '../../components/OfflineNotice';
+import { OfflineNotice } from '../../components/sync/OfflineNotice';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import {
   Button,
   EmptyState,
+  GroupedList,
   NavigationBar,
   Screen,
-  ScreenBlock,
   ScreenFooter,
   ScreenHeader,
-  SkeletonList,
+  ScreenSkeleton,
 } from '../../components/ui';
 import { formatCount, joinDetails } from '../../domain/text/format';
-import { selectIsOwner, selectIsOnline } from '../../store/session/selectors';
+import { selectIsOnline, selectIsOwner } from '../../store/session/selectors';
 import { selectActiveMembers, selectSentInvitations } from '../../store/team/selectors';
 import { InvitationRow } from './InvitationRow';
 import { MemberRow } from './MemberRow';
@@ -72,9 +71,7 @@ export function TeamScreen({ navigation }) {
       {members.length > 0 ? (
         <GroupedList sections={buildSections(members, invitations)} ListFooterComponent={emptyState} />
       ) : (
-        <ScreenBlock>
-          <SkeletonList imageSize={40} />
-        </ScreenBlock>
+        <ScreenSkeleton imageSize={40} />
       )}
     </Screen>
   );

@@ -5,13 +5,13 @@ import { useToday } from '../../hooks/useClock';
 import { selectIsLoaded } from '../../store/records/selectors';
 import { selectIsOwner, selectIsStaff } from '../../store/session/selectors';
 import { FeedProgressCard } from '../nutrition/FeedProgressCard';
-import { EnquiriesCard } from '../sales/EnquiriesCard';
-import { UpcomingCard } from './UpcomingCard';
+import { EnquiriesCard } from '../sales/enquiries/EnquiriesCard';
 import { MyTasksCard } from './MyTasksCard';
 import { SetupCard } from './SetupCard';
 import { Shortcuts } from './Shortcuts';
 import { TeamCard } from './TeamCard';
 import { TodayHeader } from './TodayHeader';
+import { UpcomingCard } from './UpcomingCard';
 
 function TodayCards() {
   const today = useToday();

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sortByKey } from '../../domain/arrays';
+import { isOwner } from '../../domain/team/roles';
 import { toSortKey } from '../../domain/text/search';
-import { selectMemberships, selectStables } from '../session/selectors';
+import { selectMemberships, selectStableId, selectStables } from '../session/selectors';
 
 /** Returns the user's stables in name order, each with the user's `role` in it. */
 export const selectUserStables = createSelector([selectStables, selectMemberships], (stables, memberships) =>
@@ -11,6 +12,9 @@ export const selectUserStables = createSelector([selectStables, selectMembership
   ),
 );
 
-export const selectOwnedStables = createSelector([selectUserStables], (stables) =>
-  stables.filter(({ role }) => role === 'owner'),
-);
+export const selectOwnedStables = createSelector([selectUserStables], (stables) => stables.filter(isOwner));
+
+/** Returns the name of `stableId`, unless that is the open stable. */
+export function selectOtherStableName(state, stableId) {
+  return stableId === selectStableId(state) ? null : selectStables(state)[stableId]?.name;
+}

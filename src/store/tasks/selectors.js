@@ -1,11 +1,10 @@
 // Tasks are filtered per cache partition, so a move tests only the tasks that share a partition with it.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { groupByKey, sortByKey } from '../../domain/arrays';
-import { isLiveRecord } from '../../domain/records/records';
 import { buildBoard, getTaskProgress, isPlannedVisit, sortOpenTasksFirst } from '../../domain/tasks/board';
 import { createPeriodPredicate, filterTasks } from '../../domain/tasks/filters';
 import { addCalendarDays, getDayBounds } from '../../domain/time/calendar';
-import { selectPartitionGetter, selectRecord, selectRecordsByPartition } from '../records/selectors';
+import { selectRecord, selectRecordsByPartition } from '../records/selectors';
 import { selectTimeZone, selectUserId } from '../session/selectors';
 
 const filterPartition = weakMapMemoize((tasks, predicate) => tasks.filter(predicate));
@@ -83,13 +82,4 @@ export const selectPlannedVisits = createSelector(
 export const selectUpcomingVisits = createSelector(
   [selectPlannedVisits, (state, today) => getWeekAheadBounds(today, selectTimeZone(state))],
   (visits, { startAt, endAt }) => visits.filter(({ dueAt }) => dueAt >= startAt && dueAt < endAt),
-);
-
-/** Takes `(state, horseIds)`. A task can have 200 horses, so this runs again only when a note changes. */
-export const selectAlertedHorseIds = createSelector(
-  [(state) => selectPartitionGetter(state, 'notes'), (_state, horseIds) => horseIds],
-  (getNotes, horseIds) =>
-    horseIds.filter((horseId) =>
-      Object.values(getNotes(horseId)).some((note) => isLiveRecord(note) && note.pinned && note.isAlert),
-    ),
 );

@@ -1,10 +1,7 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { toggleItem } from '../../../domain/arrays';
-import { SPACING } from '../../../theme/tokens';
-import { Chip } from '../Chip';
+import { Chip, ChipGroup } from '../Chip';
 import { SegmentedControl } from '../SegmentedControl';
-import { Row } from '../Stack';
 import { Field } from './Field';
 
 /** Two to four short `options`, side by side. */
@@ -22,7 +19,7 @@ export function ChipField({ name, label, hint, options, isMultiple }) {
   const { field, fieldState } = useController({ name });
   return (
     <Field label={label} error={fieldState.error?.message} hint={hint}>
-      <Row isWrapping style={styles.chips}>
+      <ChipGroup>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -32,9 +29,7 @@ export function ChipField({ name, label, hint, options, isMultiple }) {
             onPress={() => field.onChange(isMultiple ? toggleItem(field.value, option.value) : option.value)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });

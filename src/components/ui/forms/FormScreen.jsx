@@ -7,8 +7,8 @@ import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { SPACING } from '../../../theme/tokens';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
+import { CancelButton, NavigationBar } from '../NavigationBar';
 import { Screen, ScreenFooter } from '../Screen';
-import { CancelButton, NavigationBar } from '../ScreenHeader';
 import { FormError } from './FieldMessage';
 import { FormScrollView } from './FormScrollView';
 

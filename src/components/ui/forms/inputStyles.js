@@ -17,7 +17,7 @@ export const useInputStyles = createStyles(({ colors, radii, sizes, spacing, typ
     flex: 1,
     minWidth: 0,
     minHeight: sizes.input - 2,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     paddingVertical: spacing.sm,
   },
   text: { ...typography.input, color: colors.text },

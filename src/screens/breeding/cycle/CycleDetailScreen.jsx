@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { MissingRecordScreen } from '../../../components/sync/MissingRecordScreen';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import {
   Button,
@@ -11,7 +11,6 @@ import {
   ScreenScrollView,
   Section,
 } from '../../../components/ui';
-import { UnavailableScreen } from '../../../components/UnavailableScreen';
 import { isActiveCycle, listValidEventTypes } from '../../../domain/breeding/cycles';
 import { joinDetails } from '../../../domain/text/format';
 import { selectCycleDetails, selectFlushedEmbryos } from '../../../store/breeding/selectors';
@@ -32,7 +31,7 @@ function EventFooter({ details, onAddEvent }) {
     <Button
       title={EVENT_STYLES[type].actionTitle}
       variant={variant}
-      style={styles.button}
+      isFlexible
       onPress={() => onAddEvent(type)}
     />
   );
@@ -88,7 +87,5 @@ function CycleDetail({ details }) {
 
 export function CycleDetailScreen({ route }) {
   const details = useSelector((state) => selectCycleDetails(state, route.params.cycleId));
-  return details ? <CycleDetail details={details} /> : <UnavailableScreen recordName="cycle" />;
+  return details ? <CycleDetail details={details} /> : <MissingRecordScreen recordName="cycle" />;
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

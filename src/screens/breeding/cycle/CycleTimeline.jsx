@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { TimelineItem } from '../../../components/history/TimelineItem';
 import { QueuedBadge } from '../../../components/sync/QueuedBadge';
-import { ActionSheet, Card, Column, Row, Section, Text } from '../../../components/ui';
+import { ActionSheet, Card, Column, Row, Section, Text, TimelineItem } from '../../../components/ui';
 import { listValidEventTypes } from '../../../domain/breeding/cycles';
 import { getConceptionDate } from '../../../domain/breeding/gestation';
 import { BREEDING_EVENT_LABELS, BREEDING_METHOD_LABELS } from '../../../domain/breeding/schema';

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmButton } from '../../../components/ConfirmButton';
+import { MissingRecordScreen } from '../../../components/sync/MissingRecordScreen';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import {
   Button,
+  ConfirmButton,
   IconButton,
   NavigationBar,
   Screen,
@@ -11,7 +12,6 @@ import {
   ScreenScrollView,
   Section,
 } from '../../../components/ui';
-import { UnavailableScreen } from '../../../components/UnavailableScreen';
 import { selectCycles, selectEmbryo } from '../../../store/breeding/selectors';
 import { deleteEmbryo, setEmbryoStatus } from '../../../store/breeding/thunks';
 import { selectIsStaff } from '../../../store/session/selectors';
@@ -102,5 +102,5 @@ function EmbryoDetail({ embryo }) {
 
 export function EmbryoDetailScreen({ route }) {
   const embryo = useSelector((state) => selectEmbryo(state, route.params.embryoId));
-  return embryo ? <EmbryoDetail embryo={embryo} /> : <UnavailableScreen recordName="embryo" />;
+  return embryo ? <EmbryoDetail embryo={embryo} /> : <MissingRecordScreen recordName="embryo" />;
 }

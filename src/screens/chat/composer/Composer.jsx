@@ -3,7 +3,7 @@ import { ActivityIndicator, TextInput } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { MediaImage } from '../../../components/media/MediaImage';
 import { useMediaPicker } from '../../../components/media/useMediaPicker';
-import { OfflineNotice } from '../../../components/OfflineNotice';
+import { OfflineNotice } from '../../../components/sync/OfflineNotice';
 import { CardList, Column, IconButton, ListRow, Notice, Row } from '../../../components/ui';
 import {
   editDraft,

@@ -109,7 +109,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     paddingVertical: spacing.sm,
   },
   link: { textDecorationLine: 'underline' },

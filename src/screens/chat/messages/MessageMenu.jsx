@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ActionSheet, ConfirmDialog } from '../../../components/ui';
@@ -6,22 +5,17 @@ import { splitMessageText } from '../../../domain/chat/messageParts';
 import { getShortName } from '../../../domain/text/format';
 import { formatInstant } from '../../../domain/time/format';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useToday } from '../../../hooks/useClock';
+import { useCalendar } from '../../../hooks/useClock';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
-import { useToast } from '../../../hooks/useToast';
 import { selectPlainText } from '../../../store/chat/textSelectors';
 import { deleteMessage } from '../../../store/chat/thunks';
-import {
-  selectIsOwner,
-  selectIsOnline,
-  selectTimeZone,
-  selectUserId,
-} from '../../../store/session/selectors';
+import { selectIsOnline, selectIsOwner, selectUserId } from '../../../store/session/selectors';
 import { removeFromOutbox } from '../../../store/slices/inbox';
 import { selectMemberName } from '../../../store/team/selectors';
 
 function useMessageActions(message, onDelete) {
-  const showToast = useToast();
+  const copyText = useCopyText();
   const openUrl = useOpenUrl();
   const isOnline = useSelector(selectIsOnline);
   const canDelete = useSelector((state) => selectIsOwner(state) || selectUserId(state) === message?.authorId);
@@ -30,16 +24,16 @@ function useMessageActions(message, onDelete) {
     return [];
   }
 
-  async function copyText() {
-    await setStringAsync(plainText);
-    showToast({ message: 'Message copied' });
-  }
-
   const urls = new Set(splitMessageText(message.text).flatMap(({ url }) => url ?? []));
   const needsConnection = !isOnline && !message.sendStatus;
   return [
     ...[...urls].map((url) => ({ title: `Open ${url}`, icon: 'open-in-new', onPress: () => openUrl(url) })),
-    { title: 'Copy text', icon: 'content-copy', isDisabled: plainText === '', onPress: copyText },
+    {
+      title: 'Copy text',
+      icon: 'content-copy',
+      isDisabled: plainText === '',
+      onPress: () => copyText(plainText, 'Message'),
+    },
     canDelete && {
       title: 'Delete message',
       subtitle: needsConnection && 'Needs a connection',
@@ -54,8 +48,7 @@ function useMessageActions(message, onDelete) {
 /** The actions on `message`. The menu is closed while that is null. */
 export function MessageMenu({ message, onClose }) {
   const dispatch = useDispatch();
-  const timeZone = useSelector(selectTimeZone);
-  const today = useToday();
+  const { today, timeZone } = useCalendar();
   const authorName = useSelector((state) => selectMemberName(state, message?.authorId));
   const [messageToDelete, setMessageToDelete] = useState(null);
   const actions = useMessageActions(message, setMessageToDelete);

@@ -8,7 +8,7 @@ import {
   Notice,
   Screen,
   ScreenBlock,
-  SkeletonList,
+  ScreenSkeleton,
 } from '../../../components/ui';
 import { toggleItem } from '../../../domain/arrays';
 import { formatCount } from '../../../domain/text/format';
@@ -54,11 +54,7 @@ export function ContactImportScreen({ navigation }) {
           <Notice tone="info" message="Only some are shared. Choose more" onPress={requestMoreContacts} />
         </ScreenBlock>
       )}
-      {status === 'loading' && (
-        <ScreenBlock>
-          <SkeletonList imageSize={40} />
-        </ScreenBlock>
-      )}
+      {status === 'loading' && <ScreenSkeleton imageSize={40} />}
       {status === 'failed' && (
         <ErrorState message="Your phone’s contacts couldn’t be read." onRetry={reloadContacts} />
       )}

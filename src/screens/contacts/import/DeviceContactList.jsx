@@ -1,10 +1,10 @@
 import { memo, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { GroupedList } from '../../../components/GroupedList';
 import {
   Avatar,
   Badge,
   CheckCircle,
+  GroupedList,
   ListRow,
   NoMatchState,
   ScreenBlock,

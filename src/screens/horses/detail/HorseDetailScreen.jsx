@@ -3,10 +3,11 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { HorseBadges } from '../../../components/horses/HorseBadges';
-import { MissingRecordScreen } from '../../../components/MissingRecordScreen';
+import { MissingRecordScreen } from '../../../components/sync/MissingRecordScreen';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { Column, NavigationBar, Row, Screen, TabStrip, Text } from '../../../components/ui';
 import { formatShortPedigree } from '../../../domain/horses/summary';
+import { filterAllowed } from '../../../domain/team/roles';
 import { joinDetails } from '../../../domain/text/format';
 import { selectHorse } from '../../../store/horses/selectors';
 import { selectIsLoaded } from '../../../store/records/selectors';
@@ -38,7 +39,7 @@ function HorseProfile({ horse, initialTab }) {
   const insets = useSafeAreaInsets();
   const membership = useSelector(selectMembership);
   const [tabValue, setTabValue] = useState(initialTab);
-  const tabs = HORSE_TABS.filter(({ isAllowed }) => !isAllowed || isAllowed(membership));
+  const tabs = filterAllowed(HORSE_TABS, membership);
   const tab = tabs.find(({ value }) => value === tabValue) ?? tabs[0];
   const { scrollRef, isCollapsed, isPhotoHidden, ...header } = useCollapsingHeader({
     tabValue,

@@ -84,10 +84,15 @@ export function OverviewTab({ horseId, onSelectTab }) {
         <Section title="Identification">
           <CardList>
             {microchip && (
-              <ValueRow label="Microchip" value={formatMicrochip(microchip)} copyText={microchip} />
+              <ValueRow label="Microchip" value={formatMicrochip(microchip)} copyValue={microchip} />
             )}
             {registrationNumbers.map(({ body, number }, index) => (
-              <ValueRow key={index} label={body} value={formatRegistrationNumber(number)} copyText={number} />
+              <ValueRow
+                key={index}
+                label={body}
+                value={formatRegistrationNumber(number)}
+                copyValue={number}
+              />
             ))}
           </CardList>
         </Section>

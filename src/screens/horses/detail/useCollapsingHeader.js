@@ -4,7 +4,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SIZES } from '../../../theme/tokens';
 
-const NAVIGATION_BAR_HEIGHT = 60;
 const PHOTO_ASPECT_RATIO = 1.4;
 const MAX_PHOTO_WINDOW_FRACTION = 0.52;
 
@@ -21,7 +20,7 @@ export function useCollapsingHeader({ tabValue, shouldExpand }) {
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
   const [isCollapsed, setIsCollapsed] = useState(false);
 
-  const barHeight = insets.top + NAVIGATION_BAR_HEIGHT;
+  const barHeight = insets.top + SIZES.navigationBar;
   const photoWidth = Math.min(window.width, SIZES.contentMaxWidth) - insets.left - insets.right;
   const photoHeight = Math.round(
     Math.min(photoWidth / PHOTO_ASPECT_RATIO + insets.top, window.height * MAX_PHOTO_WINDOW_FRACTION),

@@ -1,12 +1,10 @@
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, Chip, ChipRow, Row, Section, Sheet } from '../../../components/ui';
+import { Button, Chip, ChipGroup, ChipRow, Section, Sheet } from '../../../components/ui';
 import { toOptions } from '../../../domain/forms/inputSchemas';
 import { HORSE_STATUS_LABELS } from '../../../domain/horses/schema';
 import { EMPTY_HORSE_FILTERS, filterHorseEntries } from '../../../domain/horses/search';
 import { formatCount } from '../../../domain/text/format';
 import { selectHorseTags } from '../../../store/horses/selectors';
-import { SPACING } from '../../../theme/tokens';
 
 const SEX_OPTIONS = [
   { value: null, label: 'All' },
@@ -60,9 +58,9 @@ function FilterGroups(filterProps) {
   ].filter(({ options }) => options.length > 0);
   return groups.map(({ name, title, options }) => (
     <Section key={name} title={title}>
-      <Row isWrapping style={styles.chips}>
+      <ChipGroup>
         <OptionChips name={name} options={options} {...filterProps} />
-      </Row>
+      </ChipGroup>
     </Section>
   ));
 }
@@ -83,5 +81,3 @@ export function HorseFilterSheet({ isVisible, onClose, ...filterProps }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: SPACING.sm } });

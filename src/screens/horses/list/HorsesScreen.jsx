@@ -8,8 +8,8 @@ import {
   Screen,
   ScreenBlock,
   ScreenHeader,
+  ScreenSkeleton,
   SearchField,
-  SkeletonList,
 } from '../../../components/ui';
 import { EMPTY_HORSE_FILTERS, filterHorseEntries, searchHorseEntries } from '../../../domain/horses/search';
 import { formatCount, joinDetails } from '../../../domain/text/format';
@@ -32,13 +32,7 @@ function EmptyHorsesScreen() {
     <Screen>
       <ScreenHeader title="Horses" subtitle={stable.name} />
       <SyncBanner />
-      {isLoaded ? (
-        <HorsesEmptyState />
-      ) : (
-        <ScreenBlock>
-          <SkeletonList />
-        </ScreenBlock>
-      )}
+      {isLoaded ? <HorsesEmptyState /> : <ScreenSkeleton />}
     </Screen>
   );
 }

@@ -7,14 +7,12 @@ import { Avatar, Badge, Card, Column, IconButton, Row, Text } from '../../../com
 import { getHorseScope } from '../../../domain/media/scopes';
 import { toCalendarDate, toClockTime } from '../../../domain/time/calendar';
 import { formatRelativeDate } from '../../../domain/time/format';
-import { useToday } from '../../../hooks/useClock';
-import { selectTimeZone } from '../../../store/session/selectors';
+import { useCalendar } from '../../../hooks/useClock';
 import { selectMemberName } from '../../../store/team/selectors';
 
 /** With `onOpenMenu`, the card has a button that calls it with the note's id. */
 export const NoteCard = memo(function NoteCard({ note, onOpenMenu }) {
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
+  const { today, timeZone } = useCalendar();
   const authorName = useSelector((state) => selectMemberName(state, note.authorId));
   const dateText = formatRelativeDate(toCalendarDate(note.createdAt, timeZone), today);
   const timeText = `${dateText} ${toClockTime(note.createdAt, timeZone)}`;

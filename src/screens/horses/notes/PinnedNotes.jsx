@@ -3,9 +3,8 @@ import { Icon, Row, Text, Touchable } from '../../../components/ui';
 import { joinDetails } from '../../../domain/text/format';
 import { toCalendarDate } from '../../../domain/time/calendar';
 import { formatShortDate } from '../../../domain/time/format';
-import { useToday } from '../../../hooks/useClock';
+import { useCalendar } from '../../../hooks/useClock';
 import { selectPinnedNotes } from '../../../store/notes/selectors';
-import { selectTimeZone } from '../../../store/session/selectors';
 import { selectMemberName } from '../../../store/team/selectors';
 import { createStyles, useTheme } from '../../../theme/theme';
 
@@ -15,8 +14,7 @@ const ALERT_STYLE = { label: 'Alert', icon: 'alert', tone: 'danger' };
 function PinnedNote({ note, onPress }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
+  const { today, timeZone } = useCalendar();
   const authorName = useSelector((state) => selectMemberName(state, note.authorId));
   const { label, icon, tone } = note.isAlert ? ALERT_STYLE : PIN_STYLE;
   return (
@@ -43,6 +41,6 @@ export function PinnedNotes({ horseId, onPress }) {
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  callout: { gap: spacing.xs, padding: 14, borderRadius: radii.card },
+  callout: { gap: spacing.xs, padding: spacing.inset, borderRadius: radii.card },
   byline: { flex: 1 },
 }));

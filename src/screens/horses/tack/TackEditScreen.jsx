@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { DeleteButton } from '../../../components/records/DeleteButton';
-import { ChipField, FormCard, FormScreen, TextField } from '../../../components/ui';
+import { ChipField, DeleteButton, FormCard, FormScreen, TextField } from '../../../components/ui';
 import { toOptions } from '../../../domain/forms/inputSchemas';
 import { tackFormSchema, toTackFormValues } from '../../../domain/tack/formSchema';
 import { TACK_TYPE_LABELS } from '../../../domain/tack/schema';

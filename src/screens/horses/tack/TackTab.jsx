@@ -21,6 +21,7 @@ import { selectIsLoaded } from '../../../store/records/selectors';
 import { selectIsStaff } from '../../../store/session/selectors';
 import { selectTackItems } from '../../../store/tack/selectors';
 import { addTackItems } from '../../../store/tack/thunks';
+import { SPACING } from '../../../theme/tokens';
 import { CopyTackSheet } from './CopyTackSheet';
 
 function TackRow({ tackItem, isEditable }) {
@@ -103,7 +104,7 @@ export function TackTab({ horseId }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingHorizontal: 14, paddingVertical: 9 },
+  row: { minHeight: 52, paddingHorizontal: SPACING.inset, paddingVertical: 9 },
   description: { flex: 1 },
   badges: { maxWidth: '40%', alignItems: 'flex-end', gap: 4 },
 });

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { DeleteButton } from '../../../components/records/DeleteButton';
-import { HorsesField } from '../../../components/records/HorsesField';
-import { ChipField, DateField, FormCard, FormScreen, TextField } from '../../../components/ui';
+import { HorsesField } from '../../../components/horses/HorsesField';
+import { ChipField, DateField, DeleteButton, FormCard, FormScreen, TextField } from '../../../components/ui';
 import { toOptions } from '../../../domain/forms/inputSchemas';
 import { feedItemFormSchema, toFeedItemFormValues } from '../../../domain/nutrition/formSchema';
 import { FEED_SLOT_LABELS } from '../../../domain/nutrition/schema';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { HorsesField } from '../../../components/records/HorsesField';
+import { HorsesField } from '../../../components/horses/HorsesField';
 import {
   CardList,
   DateField,

@@ -8,8 +8,8 @@ import {
   NoMatchState,
   Screen,
   ScreenBlock,
+  ScreenSkeleton,
   SearchField,
-  SkeletonList,
 } from '../../../components/ui';
 import { formatCount } from '../../../domain/text/format';
 import { toSearchKey } from '../../../domain/text/search';
@@ -66,11 +66,7 @@ export function FeedPlan({ date, onModeChange }) {
   return (
     <Screen isFullWidth>
       <FeedHeader subtitle={subtitle} mode="plan" canPrint={planCount > 0} onModeChange={onModeChange} />
-      {!isLoaded && (
-        <ScreenBlock>
-          <SkeletonList imageSize={40} />
-        </ScreenBlock>
-      )}
+      {!isLoaded && <ScreenSkeleton imageSize={40} />}
       {isLoaded && rows.length > 0 && <SearchableGrid rows={rows} date={date} />}
       {isLoaded && rows.length === 0 && (
         <EmptyState

@@ -8,6 +8,7 @@ import { formatItemPeriod } from '../../../domain/nutrition/plan';
 import { joinDetails } from '../../../domain/text/format';
 import { deleteFeedLog } from '../../../store/nutrition/thunks';
 import { selectUserId } from '../../../store/session/selectors';
+import { SPACING } from '../../../theme/tokens';
 import { RationBadge } from '../RationBadge';
 import { useGivenByText } from '../useGivenByText';
 
@@ -71,7 +72,7 @@ export const FeedItemRow = memo(function FeedItemRow({
 
 const styles = StyleSheet.create({
   // The height includes the `givenByText` line, so a new log does not move the rows below.
-  row: { minHeight: 56, paddingLeft: 14 },
+  row: { minHeight: 56, paddingLeft: SPACING.inset },
   quantity: { minWidth: 92, maxWidth: '36%', paddingRight: 6 },
   content: { paddingVertical: 6 },
   line: { columnGap: 6 },

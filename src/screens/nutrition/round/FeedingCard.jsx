@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { HorseThumbnail } from '../../../components/horses/HorseThumbnail';
 import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
+import { HorseThumbnail } from '../../../components/horses/HorseThumbnail';
 import { Button, CardList, CheckCircle, Column, IconButton, ListRow } from '../../../components/ui';
-import { selectFeedLog } from '../../../store/nutrition/selectors';
 import { selectHorseAlert } from '../../../store/notes/selectors';
+import { selectFeedLog } from '../../../store/nutrition/selectors';
+import { SPACING } from '../../../theme/tokens';
 import { useGivenByText } from '../useGivenByText';
 import { FeedItemRow } from './FeedItemRow';
 
@@ -94,5 +95,5 @@ export const FeedingCard = memo(function FeedingCard({ feeding, isCollapsible, o
 const styles = StyleSheet.create({
   horse: { minHeight: 68, paddingRight: 16 },
   markAll: { maxWidth: '46%' },
-  alert: { marginTop: -6, paddingHorizontal: 14, paddingBottom: 10 },
+  alert: { marginTop: -6, paddingHorizontal: SPACING.inset, paddingBottom: 10 },
 });

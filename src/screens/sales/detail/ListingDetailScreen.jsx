@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
+import { MissingRecordScreen } from '../../../components/sync/MissingRecordScreen';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { IconButton, Logo, NavigationBar, Screen, ScreenScrollView } from '../../../components/ui';
-import { UnavailableScreen } from '../../../components/UnavailableScreen';
 import { selectHorse, selectHorseName } from '../../../store/horses/selectors';
 import { selectListing } from '../../../store/sales/selectors';
 import { ListingPanel } from './ListingPanel';
@@ -13,7 +13,7 @@ export function ListingDetailScreen({ navigation, route }) {
   const horseName = useSelector((state) => selectHorseName(state, listing?.horseId));
 
   if (!listing) {
-    return <UnavailableScreen recordName="listing" />;
+    return <MissingRecordScreen recordName="listing" />;
   }
   return (
     <Screen>

@@ -7,8 +7,9 @@ import { PUBLIC_STATUSES } from '../../../domain/sales/listings';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import { selectHorse } from '../../../store/horses/selectors';
 import { selectUploads } from '../../../store/media/selectors';
-import { EnquiryRow } from '../EnquiryRow';
-import { ListingCover } from '../ListingCard';
+import { SPACING } from '../../../theme/tokens';
+import { EnquiryRow } from '../enquiries/EnquiryRow';
+import { ListingCover } from '../ListingCover';
 import { useListingSummary } from '../useListingSummary';
 import { PageUrlCard } from './PageUrlCard';
 import { PublishCard } from './PublishCard';
@@ -89,4 +90,4 @@ export function ListingPanel({ listing, onDelete }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { padding: 14 }, button: { flex: 1 } });
+const styles = StyleSheet.create({ summary: { padding: SPACING.inset }, button: { flex: 1 } });

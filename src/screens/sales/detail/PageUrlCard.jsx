@@ -1,19 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 import { Button, FormCard, Row, Text } from '../../../components/ui';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
-import { useToast } from '../../../hooks/useToast';
 import { shareListing } from '../shareListing';
 
 export function PageUrlCard({ url, horseName }) {
-  const showToast = useToast();
+  const copyText = useCopyText();
   const [openShareSheet] = useAsyncAction(() => shareListing({ horseName, url }));
   const openUrl = useOpenUrl();
-  const [copyUrl] = useAsyncAction(async () => {
-    await setStringAsync(url);
-    showToast({ message: 'Address copied' });
-  });
 
   return (
     <FormCard title="Sales page">
@@ -33,7 +28,7 @@ export function PageUrlCard({ url, horseName }) {
           icon="content-copy"
           variant="tonal"
           isCompact
-          onPress={copyUrl}
+          onPress={() => copyText(url, 'Address')}
           style={styles.button}
         />
         <Button

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmButton } from '../../../components/ConfirmButton';
-import { OfflineNotice } from '../../../components/OfflineNotice';
+import { OfflineNotice } from '../../../components/sync/OfflineNotice';
+import { ConfirmButton } from '../../../components/ui';
 import { PUBLIC_STATUSES } from '../../../domain/sales/listings';
 import { deleteListing, markListingSold, withdrawListing } from '../../../store/sales/thunks';
 import { selectIsOnline } from '../../../store/session/selectors';

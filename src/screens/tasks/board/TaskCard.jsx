@@ -5,17 +5,16 @@ import { QueuedBadge } from '../../../components/sync/QueuedBadge';
 import { CategoryBadge } from '../../../components/tasks/CategoryBadge';
 import { CATEGORY_STYLES } from '../../../components/tasks/categoryStyles';
 import { SkipButton } from '../../../components/tasks/SkipButton';
-import { TaskNotes } from '../../../components/tasks/TaskNotes';
 import { TaskCheckbox } from '../../../components/tasks/TaskCheckbox';
+import { TaskNotes } from '../../../components/tasks/TaskNotes';
 import { TaskTitle } from '../../../components/tasks/TaskTitle';
 import { useTaskSummary } from '../../../components/tasks/useTaskSummary';
-import { Avatar, Card, Column, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { Card, Column, Icon, Row, Text, Touchable } from '../../../components/ui';
 import { isOpenTask } from '../../../domain/tasks/schema';
 import { getShortName } from '../../../domain/text/format';
 import { createStyles, useTheme } from '../../../theme/theme';
+import { TaskMenuButton } from './TaskMenuButton';
 import { LONG_PRESS_DURATION_MS } from './useBoardDrag';
-
-const AVATAR_SIZE = 28;
 
 /** A long press belongs to the board's drag gesture. With this handler, its release is not a press. */
 function ignoreLongPress() {}
@@ -43,31 +42,6 @@ function ScheduleLine({ task, summary: { horsesText, dueText, isOverdue } }) {
         </Row>
       )}
     </Row>
-  );
-}
-
-function MenuButton({ task, assigneeName, canMove, onPress }) {
-  const styles = useStyles();
-  const avatar = assigneeName ? (
-    <Avatar name={assigneeName} size={AVATAR_SIZE} />
-  ) : (
-    <View style={styles.emptyAvatar}>
-      <Icon name="account-outline" size={16} color="textMuted" />
-    </View>
-  );
-  if (!canMove) {
-    return <View style={styles.menu}>{avatar}</View>;
-  }
-  return (
-    <Touchable
-      label={`Move ${task.title}`}
-      accessibilityHint={assigneeName ? `Assigned to ${assigneeName}` : 'Unassigned'}
-      onPress={onPress}
-      style={styles.menu}
-    >
-      {avatar}
-      <Icon name="dots-vertical" size={18} color="textMuted" />
-    </Touchable>
   );
 }
 
@@ -108,7 +82,7 @@ export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
         <TaskNotes task={task} />
       </Touchable>
       {canSkip && <SkipButton task={task} />}
-      <MenuButton
+      <TaskMenuButton
         task={task}
         assigneeName={assigneeName}
         canMove={canMove}
@@ -118,28 +92,11 @@ export const TaskCard = memo(function TaskCard({ task, onOpenMenu }) {
   );
 });
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, overflow: 'hidden' },
   stripe: { width: 5, alignSelf: 'stretch', marginRight: 3 },
   text: { flexGrow: 1, flexShrink: 1 },
   content: { flex: 1, minHeight: 64, justifyContent: 'center', paddingLeft: 2, paddingVertical: spacing.md },
   schedule: { columnGap: spacing.sm },
   shrinkable: { flexShrink: 1 },
-  menu: {
-    width: 58,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.sm,
-  },
-  emptyAvatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.textMuted,
-  },
 }));

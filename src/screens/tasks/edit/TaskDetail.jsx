@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { CategoryBadge } from '../../../components/tasks/CategoryBadge';
-import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
 import { useMoveTask } from '../../../components/tasks/useMoveTask';
 import { useTaskSummary } from '../../../components/tasks/useTaskSummary';
 import {
@@ -35,12 +34,7 @@ function selectHorseNames(state, horseIds) {
 function MoveFooter({ task }) {
   const moveTask = useMoveTask();
   const renderButton = (title, status, variant) => (
-    <Button
-      title={title}
-      variant={variant}
-      style={styles.button}
-      onPress={() => moveTask(task, { status })}
-    />
+    <Button title={title} variant={variant} isFlexible onPress={() => moveTask(task, { status })} />
   );
   return (
     <ScreenFooter>
@@ -100,5 +94,3 @@ export function TaskDetail({ task }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

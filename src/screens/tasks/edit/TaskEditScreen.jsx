@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { UnavailableScreen } from '../../../components/UnavailableScreen';
+import { MissingRecordScreen } from '../../../components/sync/MissingRecordScreen';
 import { canEditTask } from '../../../domain/tasks/permissions';
 import { selectMembership } from '../../../store/session/selectors';
 import { selectTask } from '../../../store/tasks/selectors';
@@ -23,5 +23,5 @@ export function TaskEditScreen({ route }) {
   if (isFormOpen) {
     return <TaskForm task={task} initialFields={initialFields} />;
   }
-  return task ? <TaskDetail task={task} /> : <UnavailableScreen recordName="task" />;
+  return task ? <TaskDetail task={task} /> : <MissingRecordScreen recordName="task" />;
 }

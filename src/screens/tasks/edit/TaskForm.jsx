@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { DeleteButton } from '../../../components/records/DeleteButton';
+import { useDispatch } from 'react-redux';
 import { CATEGORY_STYLES } from '../../../components/tasks/categoryStyles';
-import { ChipField, FormCard, FormScreen, TextField } from '../../../components/ui';
+import { ChipField, DeleteButton, FormCard, FormScreen, TextField } from '../../../components/ui';
 import { toOptions } from '../../../domain/forms/inputSchemas';
 import { getDueDate, toDueFields } from '../../../domain/tasks/dueDates';
 import { createTaskFormSchema, toTaskFormValues } from '../../../domain/tasks/formSchema';
 import { isOpenTask, TASK_CATEGORY_LABELS } from '../../../domain/tasks/schema';
 import { formatRelativeDate } from '../../../domain/time/format';
-import { useToday } from '../../../hooks/useClock';
+import { useCalendar } from '../../../hooks/useClock';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useToast } from '../../../hooks/useToast';
-import { selectTimeZone } from '../../../store/session/selectors';
 import { createTask, deleteTask, updateTask } from '../../../store/tasks/thunks';
 import { AssigneeField } from './AssigneeField';
 import { ScheduleFields } from './ScheduleFields';
@@ -32,8 +30,7 @@ export function TaskForm({ task, initialFields }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showToast = useToast();
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
+  const { today, timeZone } = useCalendar();
   const schema = useMemo(() => createTaskFormSchema(timeZone), [timeZone]);
   const { form, baseRecord } = useRecordForm({
     record: task,

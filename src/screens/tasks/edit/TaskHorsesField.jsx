@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { HorsesField } from '../../../components/records/HorsesField';
 import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
+import { HorsesField } from '../../../components/horses/HorsesField';
 import { Button, ConfirmDialog } from '../../../components/ui';
 import { isExcludedFromCategory, isSuggestedHorse } from '../../../domain/tasks/horseSuggestions';
 import { joinNames } from '../../../domain/text/format';

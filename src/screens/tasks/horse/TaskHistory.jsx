@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import { FetchNotice } from '../../../components/history/FetchNotice';
-import { TimelineItem } from '../../../components/history/TimelineItem';
+import { FetchNotice } from '../../../components/sync/FetchNotice';
 import { QueuedBadge } from '../../../components/sync/QueuedBadge';
 import { CATEGORY_STYLES } from '../../../components/tasks/categoryStyles';
-import { Button, Card, Column, Row, Section, SkeletonList, Text } from '../../../components/ui';
+import { Button, Card, Column, Row, Section, SkeletonList, Text, TimelineItem } from '../../../components/ui';
 import { groupByKey } from '../../../domain/arrays';
 import { TASK_CATEGORY_LABELS } from '../../../domain/tasks/schema';
 import { getShortName, joinDetails } from '../../../domain/text/format';
 import { toCalendarDate, toClockTime } from '../../../domain/time/calendar';
 import { formatRelativeDate } from '../../../domain/time/format';
-import { useToday } from '../../../hooks/useClock';
-import { selectTimeZone } from '../../../store/session/selectors';
+import { useCalendar } from '../../../hooks/useClock';
 import { selectMemberName } from '../../../store/team/selectors';
 
 const HistoryItem = memo(function HistoryItem({ task, timeZone, isLast }) {
@@ -47,8 +45,7 @@ const HistoryItem = memo(function HistoryItem({ task, timeZone, isLast }) {
 
 /** Shows the result of `useTaskHistory` by day. */
 export function TaskHistory({ tasks, request, hasEarlierTasks, showEarlierTasks }) {
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
+  const { today, timeZone } = useCalendar();
   const tasksByDate = groupByKey(tasks, ({ completedAt }) => toCalendarDate(completedAt, timeZone));
   const isLoading = request.status === 'loading';
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
-import { selectIsOnline } from '../store/session/selectors';
+import { selectIsOnline } from '../../store/session/selectors';
+import { FormScreen } from '../ui';
 import { OfflineNotice } from './OfflineNotice';
-import { FormScreen } from './ui';
 
 /** A `FormScreen` whose submit cannot be queued, and so is disabled offline. */
 export function OnlineFormScreen(formScreenProps) {

@@ -3,11 +3,18 @@ import { useHorseOptions } from '../horses/useHorseOptions';
 import { Button, Row, SelectField } from '../ui';
 
 /**
- * Picks the form's `horseIds` from `horses`. "Select all" adds `bulkHorses`, and `children` are further
+ * Picks the form field `name` from `horses`. "Select all" adds `bulkHorses`, and `children` are further
  * buttons beside it.
  */
-export function HorsesField({ horses, bulkHorses = horses, label = 'Horses', children, ...fieldProps }) {
-  const { field } = useController({ name: 'horseIds' });
+export function HorsesField({
+  name = 'horseIds',
+  horses,
+  bulkHorses = horses,
+  label = 'Horses',
+  children,
+  ...fieldProps
+}) {
+  const { field } = useController({ name });
   const allIds = [...new Set([...field.value, ...bulkHorses.map(({ id }) => id)])];
   const isAllSelected = allIds.length === field.value.length;
 
@@ -26,7 +33,7 @@ export function HorsesField({ horses, bulkHorses = horses, label = 'Horses', chi
   );
   return (
     <SelectField
-      name="horseIds"
+      name={name}
       label={label}
       options={useHorseOptions(horses)}
       isMultiple

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
-import { selectIsOnline } from '../store/session/selectors';
-import { Notice } from './ui';
+import { selectIsOnline } from '../../store/session/selectors';
+import { Notice } from '../ui';
 
 /** Explains why a control is disabled. `action` is a gerund phrase such as "Sending". Renders nothing online. */
 export function OfflineNotice({ action = 'This' }) {

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useServices } from '../hooks/useServices';
-import { refreshInvitations } from '../store/invitations/thunks';
 import { selectShouldAlert } from '../store/notifications/selectors';
 import { openNotification, refreshPushPermission } from '../store/notifications/thunks';
-import { selectConnectedUserId, selectIsOnline, selectUserId } from '../store/session/selectors';
+import { selectIsOnline, selectUserId } from '../store/session/selectors';
 
 /** Handles incoming and tapped pushes, and stops them while nobody is signed in. */
 export function usePushHandlers() {
@@ -37,18 +36,4 @@ export function usePushHandlers() {
       push.unregister().catch(() => {});
     }
   }, [push, userId, isOnline]);
-}
-
-/** Checks for invitations whenever the app connects or returns to the foreground. */
-export function useInvitationRefresh() {
-  const dispatch = useDispatch();
-  const connectedUserId = useSelector(selectConnectedUserId);
-  const isAppActive = useIsAppActive();
-
-  useEffect(() => {
-    if (connectedUserId && isAppActive) {
-      // The user did not ask for this check, so its failure is not reported.
-      dispatch(refreshInvitations()).catch(() => {});
-    }
-  }, [dispatch, connectedUserId, isAppActive]);
 }

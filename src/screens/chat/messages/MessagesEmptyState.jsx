@@ -1,32 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button, Column, EmptyState, ScreenBlock, SkeletonList } from '../../../components/ui';
+import { Column, EmptyState, ScreenSkeleton } from '../../../components/ui';
 import { STABLE_CHANNEL } from '../../../domain/chat/channels';
 import { selectChannelCursor } from '../../../store/chat/selectors';
 import { selectChannelName } from '../../../store/chat/textSelectors';
 import { selectIsOnline } from '../../../store/session/selectors';
-
-const EARLIER_TITLE_BY_STATUS = {
-  idle: 'Show earlier messages',
-  loading: 'Loading earlier messages',
-  failed: 'That didn’t load. Retry',
-  offline: 'Earlier messages need a connection',
-};
-
-export function EarlierMessagesButton({ status, loadEarlierPage }) {
-  return (
-    status !== 'complete' && (
-      <Button
-        title={EARLIER_TITLE_BY_STATUS[status]}
-        variant="plain"
-        isCompact
-        isLoading={status === 'loading'}
-        isDisabled={status === 'offline'}
-        onPress={loadEarlierPage}
-      />
-    )
-  );
-}
 
 export function MessagesEmptyState({ channel }) {
   const isOnline = useSelector(selectIsOnline);
@@ -49,9 +27,7 @@ export function MessagesEmptyState({ channel }) {
   }
   return (
     <Column isFlexible style={styles.skeleton}>
-      <ScreenBlock>
-        <SkeletonList imageSize={30} />
-      </ScreenBlock>
+      <ScreenSkeleton imageSize={30} />
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDiscardForm } from '../../hooks/useDiscardForm';
+import { useDiscardForm } from '../../../hooks/useDiscardForm';
 import { ConfirmButton } from '../ConfirmButton';
 
 /** The last control of a `FormScreen`. It confirms, calls `onDelete` and closes the form without asking again. */

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ReceivedTime } from '../../components/notifications/InboxRow';
-import { Column, Text, Touchable } from '../../components/ui';
-import { joinDetails } from '../../domain/text/format';
-import { selectHorseName } from '../../store/horses/selectors';
-import { selectListing } from '../../store/sales/selectors';
-import { createStyles } from '../../theme/theme';
+import { ReceivedTime } from '../../../components/notifications/InboxRow';
+import { Column, Text, Touchable } from '../../../components/ui';
+import { joinDetails } from '../../../domain/text/format';
+import { selectHorseName } from '../../../store/horses/selectors';
+import { selectListing } from '../../../store/sales/selectors';
+import { createStyles } from '../../../theme/theme';
 
 /** A row of a `CardList`. `hasHorseName` is for a list that mixes listings. */
 export const EnquiryRow = memo(function EnquiryRow({ enquiry, hasHorseName }) {
@@ -44,7 +44,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.inset,
     paddingVertical: spacing.sm,
   },
   unreadDot: { width: 9, height: 9, borderRadius: radii.full, backgroundColor: colors.primary },

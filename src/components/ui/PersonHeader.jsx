@@ -1,6 +1,8 @@
 import { View } from 'react-native';
-import { createStyles } from '../theme/theme';
-import { Avatar, Column, Row, Text } from './ui';
+import { createStyles } from '../../theme/theme';
+import { Avatar } from './Avatar';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 /** The top of a person's detail screen. `children` are the details under the name. */
 export function PersonHeader({ name, children }) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { Button, ConfirmDialog } from './ui';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { Button } from './Button';
+import { ConfirmDialog } from './modals/ConfirmDialog';
 
 /** A button that shows `dialog`, the props of a `ConfirmDialog`, and spins while the async `onConfirm` runs. */
 export function ConfirmButton({ dialog, onConfirm, ...buttonProps }) {

@@ -1,41 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { HorseThumbnail } from '../../components/horses/HorseThumbnail';
-import { MissingRecordScreen } from '../../components/MissingRecordScreen';
-import { PersonHeader } from '../../components/PersonHeader';
-import { SyncBanner } from '../../components/sync/SyncBanner';
+import { HorseThumbnail } from '../../../components/horses/HorseThumbnail';
+import { MissingRecordScreen } from '../../../components/sync/MissingRecordScreen';
+import { SyncBanner } from '../../../components/sync/SyncBanner';
 import {
+  Button,
   Card,
   CardList,
-  ConfirmDialog,
-  Icon,
+  ConfirmButton,
   ListRow,
   NavigationBar,
+  PersonHeader,
   Screen,
   ScreenScrollView,
   Text,
   ValueRow,
-} from '../../components/ui';
-import { isLiveRecord } from '../../domain/records/records';
-import { formatListingPrice } from '../../domain/sales/listings';
-import { formatInstant } from '../../domain/time/format';
-import { useToday } from '../../hooks/useClock';
-import { selectHorseName } from '../../store/horses/selectors';
-import { selectRecordOrTombstone } from '../../store/records/selectors';
-import { selectListing } from '../../store/sales/selectors';
-import { deleteEnquiry, setEnquiryRead } from '../../store/sales/thunks';
-import { selectTimeZone } from '../../store/session/selectors';
+} from '../../../components/ui';
+import { isLiveRecord } from '../../../domain/records/records';
+import { formatListingPrice } from '../../../domain/sales/listings';
+import { formatInstant } from '../../../domain/time/format';
+import { useCalendar } from '../../../hooks/useClock';
+import { selectHorseName } from '../../../store/horses/selectors';
+import { selectRecordOrTombstone } from '../../../store/records/selectors';
+import { selectListing } from '../../../store/sales/selectors';
+import { deleteEnquiry, setEnquiryRead } from '../../../store/sales/thunks';
 import { EnquiryFooter } from './EnquiryFooter';
 
 function EnquiryDetail({ enquiry }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const today = useToday();
-  const timeZone = useSelector(selectTimeZone);
+  const { today, timeZone } = useCalendar();
   const listing = useSelector((state) => selectListing(state, enquiry.listingId));
   const horseName = useSelector((state) => selectHorseName(state, listing?.horseId)) ?? 'a horse';
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
   useEffect(() => {
     dispatch(setEnquiryRead(enquiry.id, true));
@@ -60,7 +57,7 @@ function EnquiryDetail({ enquiry }) {
           <Text selectable>{enquiry.message}</Text>
         </Card>
         <CardList>
-          <ValueRow label="Email" value={enquiry.email} copyText={enquiry.email} />
+          <ValueRow label="Email" value={enquiry.email} copyValue={enquiry.email} />
           {listing && (
             <ListRow
               title={horseName}
@@ -71,31 +68,25 @@ function EnquiryDetail({ enquiry }) {
             />
           )}
         </CardList>
-        <CardList>
-          <ListRow
-            title="Mark unread"
-            leading={<Icon name="email-outline" size={22} color="primary" />}
-            hasChevron={false}
-            onPress={() => dispatchAndGoBack(setEnquiryRead(enquiry.id, false))}
-          />
-          <ListRow
-            title="Delete enquiry"
-            titleColor="danger"
-            leading={<Icon name="trash-can-outline" size={22} color="danger" />}
-            hasChevron={false}
-            onPress={() => setIsDeleteDialogOpen(true)}
-          />
-        </CardList>
+        <Button
+          title="Mark unread"
+          icon="email-outline"
+          variant="secondary"
+          onPress={() => dispatchAndGoBack(setEnquiryRead(enquiry.id, false))}
+        />
+        <ConfirmButton
+          title="Delete enquiry"
+          icon="trash-can-outline"
+          variant="danger"
+          dialog={{
+            title: 'Delete this enquiry?',
+            message: `The message and email address from ${enquiry.name} will be deleted.`,
+            confirmTitle: 'Delete',
+            isDestructive: true,
+          }}
+          onConfirm={() => dispatchAndGoBack(deleteEnquiry(enquiry))}
+        />
       </ScreenScrollView>
-      <ConfirmDialog
-        isVisible={isDeleteDialogOpen}
-        title="Delete this enquiry?"
-        message={`The message and email address from ${enquiry.name} will be deleted.`}
-        confirmTitle="Delete"
-        isDestructive
-        onConfirm={() => dispatchAndGoBack(deleteEnquiry(enquiry))}
-        onClose={() => setIsDeleteDialogOpen(false)}
-      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../theme/tokens';
-import { ListRow, Row } from './ui';
+import { SPACING } from '../../theme/tokens';
+import { ListRow } from './ListRow';
+import { Row } from './Stack';
 
 /** A pressable `ListRow` with a button, `children`, as its sibling, where a screen reader can reach it. */
 export function ActionRow({ children, ...rowProps }) {

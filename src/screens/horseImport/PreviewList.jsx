@@ -1,24 +1,9 @@
-import { Card, CardList, Column, IconTile, ListRow, Row, SectionHeader, Text } from '../../components/ui';
+import { Card, CardList, Column, GroupedList, IconTile, ListRow, Row, Text } from '../../components/ui';
 import { IMPORT_FIELDS } from '../../domain/horseImport/columns';
 import { SEX_LABELS } from '../../domain/horses/schema';
 import { formatShortPedigree } from '../../domain/horses/summary';
 import { formatInteger, joinDetails } from '../../domain/text/format';
 import { formatDate } from '../../domain/time/format';
-
-function buildSection(title, type, values) {
-  const rows = values.map((value, index) => ({ id: `${type}/${index}`, type, value }));
-  return rows.length > 0
-    ? [{ id: type, type: 'header', value: `${title} · ${formatInteger(rows.length)}` }, ...rows]
-    : [];
-}
-
-export function buildPreviewRows({ validationErrors, newHorses, existingHorses }) {
-  return [
-    ...buildSection('Left out until corrected', 'error', validationErrors),
-    ...buildSection('Will be added', 'new', newHorses),
-    ...buildSection('Already in your stable', 'existing', existingHorses),
-  ];
-}
 
 function ErrorRow({ error }) {
   return (
@@ -52,9 +37,18 @@ function HorseRow({ horse, isNew }) {
   );
 }
 
-export function PreviewRow({ row: { type, value } }) {
-  if (type === 'header') {
-    return <SectionHeader title={value} />;
-  }
-  return type === 'error' ? <ErrorRow error={value} /> : <HorseRow horse={value} isNew={type === 'new'} />;
+function buildSection(title, items, renderItem) {
+  return { title: `${title} · ${formatInteger(items.length)}`, items, renderItem };
+}
+
+/** The rows of an import by outcome. It is empty until there is a `preview`. */
+export function PreviewList({ preview, header }) {
+  const { validationErrors = [], newHorses = [], existingHorses = [] } = preview ?? {};
+  const sections = [
+    buildSection('Left out until corrected', validationErrors, (error) => <ErrorRow error={error} />),
+    buildSection('Will be added', newHorses, (horse) => <HorseRow horse={horse} isNew />),
+    buildSection('Already in your stable', existingHorses, (horse) => <HorseRow horse={horse} />),
+  ];
+
+  return <GroupedList sections={sections} hasSeparateCards ListHeaderComponent={header} />;
 }

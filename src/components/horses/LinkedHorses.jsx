@@ -1,27 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectHorses } from '../store/horses/selectors';
-import { useHorseOptions } from './horses/useHorseOptions';
-import { Button, CardList, ListRow, Section } from './ui';
-
-const PAGE_SIZE = 10;
+import { usePagedItems } from '../../hooks/usePagedItems';
+import { selectHorses } from '../../store/horses/selectors';
+import { CardList, ListRow, Section } from '../ui';
+import { useHorseOptions } from './useHorseOptions';
 
 /** A section of links to the horses of `horseIds` that still exist. Renders nothing without any. */
 export function LinkedHorses({ title, horseIds }) {
   const navigation = useNavigation();
   const allHorses = useSelector(selectHorses);
   const horses = useMemo(() => allHorses.filter(({ id }) => horseIds.includes(id)), [allHorses, horseIds]);
-  const options = useHorseOptions(horses);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { visibleItems, showNextPage } = usePagedItems(useHorseOptions(horses));
 
-  if (options.length === 0) {
+  if (horses.length === 0) {
     return null;
   }
   return (
     <Section title={title}>
       <CardList>
-        {options.slice(0, visibleCount).map(({ value: horseId, label, description, leading }) => (
+        {visibleItems.map(({ value: horseId, label, description, leading }) => (
           <ListRow
             key={horseId}
             label={label}
@@ -31,13 +29,7 @@ export function LinkedHorses({ title, horseIds }) {
             onPress={() => navigation.navigate('HorseDetail', { horseId })}
           />
         ))}
-        {options.length > visibleCount && (
-          <Button
-            title="Show more horses"
-            variant="plain"
-            onPress={() => setVisibleCount(visibleCount * 2)}
-          />
-        )}
+        {showNextPage && <ListRow title="Show more horses" titleColor="primary" onPress={showNextPage} />}
       </CardList>
     </Section>
   );

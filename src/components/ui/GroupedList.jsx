@@ -1,10 +1,12 @@
+import { useCallback } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../theme/theme';
-import { ScreenList, SectionHeader } from './ui';
+import { createStyles } from '../../theme/theme';
+import { ScreenList } from './Screen';
+import { SectionHeader } from './Section';
 
 function buildRows({ title, items, renderItem }) {
   const itemRows = items.map((item, index) => ({
-    id: item.id,
+    id: item.id ?? `${title}/${index}`,
     type: title ?? 'untitled',
     item,
     renderItem,
@@ -14,7 +16,7 @@ function buildRows({ title, items, renderItem }) {
   return title && items.length > 0 ? [{ id: title, type: 'header' }, ...itemRows] : itemRows;
 }
 
-function GroupedRow({ row }) {
+function GroupedRow({ row, isSeparateCard }) {
   const styles = useStyles();
   if (row.type === 'header') {
     return (
@@ -23,17 +25,20 @@ function GroupedRow({ row }) {
       </View>
     );
   }
-  return (
-    <View style={[styles.row, row.isFirst && styles.firstRow, row.isLast && styles.lastRow]}>
-      {row.renderItem(row.item)}
-    </View>
-  );
+  const cardStyle = [styles.row, row.isFirst && styles.firstRow, row.isLast && styles.lastRow];
+  return <View style={isSeparateCard ? styles.separateCard : cardStyle}>{row.renderItem(row.item)}</View>;
 }
 
-const renderRow = ({ item }) => <GroupedRow row={item} />;
+/**
+ * A recycling list of `sections`, each `{ title?, items, renderItem }`. A section is one card of rows, unless
+ * `hasSeparateCards` leaves each item to draw its own.
+ */
+export function GroupedList({ sections, hasSeparateCards, ...listProps }) {
+  const renderRow = useCallback(
+    ({ item }) => <GroupedRow row={item} isSeparateCard={hasSeparateCards} />,
+    [hasSeparateCards],
+  );
 
-/** A recycling list that draws each of `sections`, `{ title?, items, renderItem }`, as one card of rows. */
-export function GroupedList({ sections, ...listProps }) {
   return (
     <ScreenList
       data={sections.flatMap(buildRows)}
@@ -47,6 +52,7 @@ export function GroupedList({ sections, ...listProps }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   header: { paddingBottom: spacing.sm },
+  separateCard: { marginBottom: spacing.md },
   row: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { Button, ScreenFooter } from '../../components/ui';
-import { buildReplyUrl } from '../../domain/sales/enquiries';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { selectHorse } from '../../store/horses/selectors';
-import { selectRecords } from '../../store/records/selectors';
+import { Button, ScreenFooter } from '../../../components/ui';
+import { buildReplyUrl } from '../../../domain/sales/enquiries';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { selectHorse } from '../../../store/horses/selectors';
+import { selectRecords } from '../../../store/records/selectors';
 
 export function EnquiryFooter({ enquiry, horseId, horseName }) {
   const navigation = useNavigation();

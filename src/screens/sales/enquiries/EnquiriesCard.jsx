@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { CardHeader, CardList } from '../../components/ui';
-import { formatCount } from '../../domain/text/format';
-import { selectUnreadEnquiries } from '../../store/sales/selectors';
+import { CardHeader, CardList } from '../../../components/ui';
+import { formatCount } from '../../../domain/text/format';
+import { selectUnreadEnquiries } from '../../../store/sales/selectors';
 import { EnquiryRow } from './EnquiryRow';
 
 const MAX_ROW_COUNT = 3;
