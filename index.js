@@ -1,14 +1,14 @@
-import './src/polyfills';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import { requireVariables } from './src/domain/environment';
+import './src/polyfills';
 import { createAuthPersistence } from './src/services/authPersistence';
 import { createId } from './src/services/createId';
 import { DatePicker } from './src/services/DatePicker';
 import { deviceContacts } from './src/services/deviceContacts';
 import { documents } from './src/services/documents';
 import { createFirebaseClients, createFirebaseServices } from './src/services/firebase';
-import { validateFirebaseConfig } from './src/services/firebaseConfig';
 import { mediaFiles } from './src/services/mediaFiles';
 import { mediaPicker } from './src/services/mediaPicker';
 import { createMediaStore } from './src/services/mediaStore';
@@ -16,11 +16,19 @@ import { network } from './src/services/network';
 import { createPush } from './src/services/push';
 import { createSocialSignIn } from './src/services/socialSignIn';
 
-const config = validateFirebaseConfig({
-  apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
-  projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-  appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
-});
+// Expo inlines a variable only where it is written out in full.
+const variables = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+};
+requireVariables(variables);
+
+const config = {
+  apiKey: variables.EXPO_PUBLIC_FIREBASE_API_KEY,
+  projectId: variables.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  appId: variables.EXPO_PUBLIC_FIREBASE_APP_ID,
+};
 const firebaseServices = createFirebaseServices(
   createFirebaseClients({ config, persistence: createAuthPersistence() }),
 );

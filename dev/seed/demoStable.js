@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../../src/domain/time/calendar';
+import { getToday } from '../../src/domain/time/calendar';
 import { seedBreeding } from './breeding';
 import { seedChat } from './chat';
 import { seedContacts } from './contacts';
@@ -34,7 +34,7 @@ export async function seedDemoStable({ emailDomain }) {
   const demo = {
     stableId,
     timeZone: TIME_ZONE,
-    today: toCalendarDate(Date.now(), TIME_ZONE),
+    today: getToday(TIME_ZONE),
     emailDomain,
     accounts,
   };

@@ -1,69 +1,35 @@
 import { canReadChannel } from '../domain/chat/channels';
 import { buildLatestMessagesQuery, buildMessageDeltaQuery, MESSAGE_PAGE_SIZE } from '../domain/chat/queries';
 import { parseRecords } from '../domain/records/records';
-import { listAbsentIds } from '../domain/records/retention';
 import { DAY_MS } from '../domain/time/calendar';
 import { receiveMessages } from '../store/chat/messageCache';
 import { selectChannelCursor, selectMessages } from '../store/chat/selectors';
 import { selectRestrictedMembership } from '../store/session/selectors';
 import { selectOpenChannel } from '../store/slices/routing';
+import { getLatestUpdatedAt, startCursorListener } from './cursorListener';
 import { startWithRetry } from './retry';
 import { watchState } from './watchState';
 
-// After a longer absence, reloading the latest page reads less than the deltas would.
 const MAX_CURSOR_AGE_MS = 3 * DAY_MS;
 
-function getLatestUpdatedAt(records, minimumAt) {
-  return records.reduce((latestAt, { updatedAt }) => Math.max(latestAt, updatedAt), minimumAt);
+async function fetchLatestPage({ database, stableId, channel }) {
+  const documents = await database.getDocuments(buildLatestMessagesQuery({ stableId, channel }));
+  const records = parseRecords('messages', documents);
+  const hasEarlierMessages = documents.length === MESSAGE_PAGE_SIZE;
+  return { records, cursorFields: { updatedAt: getLatestUpdatedAt(records, 0), hasEarlierMessages } };
 }
 
 function listenToChannel({ store, database, stableId, channel, onError }) {
-  const getCursor = () => selectChannelCursor(store.getState(), channel);
-  let isStopped = false;
-  let unsubscribe;
-
-  function handleSnapshot({ changedDocuments }) {
-    const records = parseRecords('messages', changedDocuments);
-    const cursorFields = {
-      updatedAt: getLatestUpdatedAt(records, getCursor().updatedAt),
-      syncedAt: Date.now(),
-    };
-    store.dispatch(receiveMessages({ stableId, channel, records, cursorFields }));
-  }
-
-  // The delta query has no limit, so it leaves no gap however many messages were missed.
-  function listenToDeltas() {
-    const query = buildMessageDeltaQuery({ stableId, channel, updatedAt: getCursor().updatedAt });
-    unsubscribe = database.listenToQuery(query, handleSnapshot, onError);
-  }
-
-  async function replaceCache() {
-    const cachedMessages = selectMessages(store.getState(), channel);
-    const documents = await database.getDocuments(buildLatestMessagesQuery({ stableId, channel }));
-    if (isStopped) {
-      return;
-    }
-    const records = parseRecords('messages', documents);
-    const removedIds = listAbsentIds(cachedMessages, records);
-    const cursorFields = {
-      updatedAt: getLatestUpdatedAt(records, 0),
-      syncedAt: Date.now(),
-      hasEarlierMessages: documents.length === MESSAGE_PAGE_SIZE,
-    };
-    store.dispatch(receiveMessages({ stableId, channel, records, removedIds, cursorFields }));
-    listenToDeltas();
-  }
-
-  if (getCursor() && Date.now() - getCursor().syncedAt < MAX_CURSOR_AGE_MS) {
-    listenToDeltas();
-  } else {
-    replaceCache().catch(onError);
-  }
-
-  return () => {
-    isStopped = true;
-    unsubscribe?.();
+  const source = {
+    maxCursorAgeMs: MAX_CURSOR_AGE_MS,
+    getCursor: () => selectChannelCursor(store.getState(), channel),
+    getCachedRecords: () => selectMessages(store.getState(), channel),
+    fetchFirstLoad: () => fetchLatestPage({ database, stableId, channel }),
+    // The delta query has no limit, so it leaves no gap however many messages were missed.
+    buildDeltaQuery: (updatedAt) => buildMessageDeltaQuery({ stableId, channel, updatedAt }),
+    storeRecords: (changes) => store.dispatch(receiveMessages({ ...changes, stableId, channel })),
   };
+  return startCursorListener({ database, collection: 'messages', source, onError });
 }
 
 function selectReadableOpenChannel(state) {

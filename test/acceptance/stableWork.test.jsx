@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { toDueFields } from '../../src/domain/tasks/dueDates';
-import { toCalendarDate } from '../../src/domain/time/calendar';
+import { getToday } from '../../src/domain/time/calendar';
 import { fillField, openTab, pressControl } from '../support/app';
 import { openEmulatorApp } from '../support/emulatorApp';
 import { listServerRecords, readServerRecord, seedRecords, seedStable } from '../support/emulatorData';
@@ -30,10 +30,7 @@ async function transferEmbryoToHazel() {
 }
 
 test('check 5: dragging a daily task to Done puts a new instance due tomorrow in To do', async () => {
-  const dueFields = toDueFields(
-    { dueDate: toCalendarDate(Date.now(), 'Europe/London'), dueTime: '08:00' },
-    'Europe/London',
-  );
+  const dueFields = toDueFields({ dueDate: getToday('Europe/London'), dueTime: '08:00' }, 'Europe/London');
   const stableId = await openStable('tasks', buildTask({ id: 'task', recurrence: 'daily', ...dueFields }));
   await openTab('Tasks');
   await screen.findByRole('checkbox', { name: 'Muck out' });

@@ -1,8 +1,8 @@
 import { toDisplayName } from '../../../src/domain/accounts/displayName';
 import { buildMembershipsQuery } from '../../../src/domain/stables/queries';
-import { readMembership } from '../common/callable';
 import { readDocument, readDocuments, runTransaction } from '../common/documents';
-import { writeRecord } from '../common/records';
+import { readMembership } from '../common/membership';
+import { updateRecord } from '../common/records';
 
 /** Returns the name in the profile of `userId`, or the one in their ID `token` before they have a profile. */
 export async function readDisplayName({ userId, token }, transaction) {
@@ -17,11 +17,10 @@ export async function copyDisplayName(userId) {
       const profile = await readDocument(`users/${userId}`, transaction);
       const member = await readMembership(stableId, userId, transaction);
       if (profile && member && member.displayName !== profile.displayName) {
-        writeRecord(transaction, {
+        updateRecord(transaction, {
           stableId,
           collection: 'members',
-          id: userId,
-          previousRecord: member,
+          record: member,
           changedFields: { displayName: profile.displayName },
         });
       }

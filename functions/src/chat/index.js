@@ -14,7 +14,7 @@ export function createChatFunctions({ pushTransport }) {
       { schema: z.object({ stableId: idSchema, messageId: idSchema }), isAllowed: isOwner },
       removeMessage,
     ),
-    processMessage: defineRecordTrigger({ collection: 'messages' }, async (write) => {
+    handleMessageWrite: defineRecordTrigger({ collection: 'messages' }, async (write) => {
       await updateChannel({ stableId: write.stableId, channel: write.record.channel });
       await updateMentionNotifications({ ...write, pushTransport });
       await releaseAttachment(write);

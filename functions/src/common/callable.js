@@ -1,21 +1,6 @@
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { UserFacingError } from '../../../src/domain/errors';
-import { readRecord } from './records';
-
-/** Returns the active membership of `userId` in `stableId`, or null. */
-export async function readMembership(stableId, userId, transaction) {
-  const membership = await readRecord({ stableId, collection: 'members', id: userId }, transaction);
-  return membership?.status === 'active' ? membership : null;
-}
-
-/** Returns the membership of `userId`, or throws unless it is active and passes `isAllowed`. */
-export async function requireMembership({ stableId, userId, isAllowed }, transaction) {
-  const membership = await readMembership(stableId, userId, transaction);
-  if (!membership || !isAllowed(membership)) {
-    throw new UserFacingError('You don’t have permission to do this.', { code: 'permission-denied' });
-  }
-  return membership;
-}
+import { requireMembership } from './membership';
 
 async function buildCallContext(request, { schema, isAllowed }) {
   if (!request.auth) {

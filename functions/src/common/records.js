@@ -22,6 +22,12 @@ export async function readRecord({ stableId, collection, id }, transaction) {
   return parseRecord(collection, await readDocument(getRecordPath(stableId, collection, id), transaction));
 }
 
+/** Returns the live record at `location`, or null. */
+export async function readLiveRecord(location, transaction) {
+  const record = await readRecord(location, transaction);
+  return isLiveRecord(record) ? record : null;
+}
+
 export async function readLiveRecords(collection, query, transaction) {
   return parseRecords(collection, await readDocuments(query, transaction)).filter(isLiveRecord);
 }
@@ -41,6 +47,22 @@ export function writeRecord(transaction, { stableId, userId = SERVER_USER_ID, ..
   transaction.set(getReference(getRecordPath(stableId, change.collection, id)), encodeInstants(fields));
 }
 
+/** Adds the next version of `record`, which was read in `transaction`. */
+export function updateRecord(transaction, { record, ...write }) {
+  writeRecord(transaction, { ...write, id: record.id, previousRecord: record });
+}
+
+/** Writes `changedFields` in a transaction of its own. Resolves to false if there is no live record to write. */
+export function updateLiveRecord({ changedFields, userId, ...location }) {
+  return runTransaction(async (transaction) => {
+    const record = await readLiveRecord(location, transaction);
+    if (record) {
+      updateRecord(transaction, { ...location, record, changedFields, userId });
+    }
+    return record !== null;
+  });
+}
+
 /** Writes `getChangedFields(record)` to each live record of `query`, however many. A null result skips it. */
 export async function updateRecords({ stableId, collection, query, getChangedFields }) {
   const { docs } = await buildAdminQuery(query).select('deleted').get();
@@ -51,13 +73,7 @@ export async function updateRecords({ stableId, collection, query, getChangedFie
       for (const record of parseRecords(collection, snapshots.map(decodeSnapshot)).filter(isLiveRecord)) {
         const changedFields = getChangedFields(record);
         if (changedFields) {
-          writeRecord(transaction, {
-            stableId,
-            collection,
-            id: record.id,
-            previousRecord: record,
-            changedFields,
-          });
+          updateRecord(transaction, { stableId, collection, record, changedFields });
         }
       }
     });

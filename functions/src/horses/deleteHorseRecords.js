@@ -1,9 +1,9 @@
-import { ACTIVE_CYCLE_STATUSES } from '../../../src/domain/breeding/schema';
+import { isActiveCycle } from '../../../src/domain/breeding/cycles';
 import { getScopePrefix } from '../../../src/domain/media/remoteIds';
 import { getHorseScope } from '../../../src/domain/media/scopes';
 import { getRecordPath } from '../../../src/domain/records/paths';
 import { buildCollectionQuery } from '../../../src/domain/records/queries';
-import { OPEN_TASK_STATUSES } from '../../../src/domain/tasks/schema';
+import { isOpenTask } from '../../../src/domain/tasks/schema';
 import { getReference } from '../common/documents';
 import { updateRecords } from '../common/records';
 
@@ -15,7 +15,7 @@ function unlinkHorse(record, field, horseId) {
 }
 
 function getTaskChange(task, field, horseId) {
-  if (!OPEN_TASK_STATUSES.includes(task.status) || !task.horseIds.includes(horseId)) {
+  if (!isOpenTask(task) || !task.horseIds.includes(horseId)) {
     return null;
   }
   const changedFields = unlinkHorse(task, field, horseId);
@@ -28,8 +28,8 @@ function getListingChange({ status, mediaIds }) {
   return status === nextStatus && mediaIds.length === 0 ? null : { status: nextStatus, mediaIds: [] };
 }
 
-function getCycleChange({ status }) {
-  return ACTIVE_CYCLE_STATUSES.includes(status) ? { status: 'closed' } : null;
+function getCycleChange(cycle) {
+  return isActiveCycle(cycle) ? { status: 'closed' } : null;
 }
 
 // `getChange(record, field, horseId)` runs for each record whose `field` holds the horse. Null skips it.

@@ -2,8 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { applyAncestorChange } from '../../../src/domain/pedigree/edits';
 import { ANCESTOR_PATHS, getStoredName, PARENT_FIELDS_BY_SIDE } from '../../../src/domain/pedigree/tree';
 import { buildCollectionQuery } from '../../../src/domain/records/queries';
-import { isLiveRecord } from '../../../src/domain/records/records';
-import { readRecord, updateRecords } from '../common/records';
+import { readLiveRecord, updateRecords } from '../common/records';
 
 function hasSameNames(firstHorse, secondHorse) {
   const listNames = (horse) => ['', ...ANCESTOR_PATHS].map((path) => getStoredName(horse, path));
@@ -18,8 +17,8 @@ export async function updateOffspring({ stableId, record, previousRecord }) {
   if (hasSameNames(record, previousRecord)) {
     return;
   }
-  const ancestor = await readRecord({ stableId, collection: 'horses', id: record.id });
-  if (!isLiveRecord(ancestor)) {
+  const ancestor = await readLiveRecord({ stableId, collection: 'horses', id: record.id });
+  if (!ancestor) {
     return;
   }
   for (const [path, { idField }] of Object.entries(PARENT_FIELDS_BY_SIDE)) {

@@ -4,11 +4,8 @@ import { getMediaLimitError, VIDEO_MIME_TYPE } from '../../../src/domain/media/l
 import { buildRemoteId, parseRemoteId } from '../../../src/domain/media/remoteIds';
 import { canAccessScope, parseScope } from '../../../src/domain/media/scopes';
 import { isLiveRecord } from '../../../src/domain/records/records';
+import { createPermissionError } from '../common/membership';
 import { readRecord } from '../common/records';
-
-function createPermissionError() {
-  return new UserFacingError('You don’t have permission to do this.', { code: 'permission-denied' });
-}
 
 async function isLiveScope(stableId, scope) {
   const { horseId, listingId } = parseScope(scope);

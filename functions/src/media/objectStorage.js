@@ -1,14 +1,12 @@
 import { AwsClient } from 'aws4fetch';
+import { requireVariables } from '../../../src/domain/environment';
 import { MEDIA_URL_LIFETIME_MS } from '../../../src/domain/media/remoteIds';
 
 const REQUIRED_VARIABLES = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'];
 const KEYS_PER_PAGE = 50;
 
 function createClient(environment) {
-  const missingVariables = REQUIRED_VARIABLES.filter((name) => !environment[name]);
-  if (missingVariables.length > 0) {
-    throw new Error(`Missing environment variables: ${missingVariables.join(', ')}`);
-  }
+  requireVariables(environment, REQUIRED_VARIABLES);
   return new AwsClient({
     service: 's3',
     region: environment.S3_REGION || 'us-east-1',

@@ -1,8 +1,7 @@
 import { getHorseScope, parseScope } from '../../../src/domain/media/scopes';
 import { buildCollectionQuery } from '../../../src/domain/records/queries';
-import { isLiveRecord } from '../../../src/domain/records/records';
 import { readDocuments, runTransaction } from '../common/documents';
-import { readRecord, writeRecord } from '../common/records';
+import { readLiveRecord, writeRecord } from '../common/records';
 
 const REFERENCE_FILTER_BY_COLLECTION = {
   horses: ['photoIds', 'array-contains'],
@@ -32,8 +31,8 @@ export async function releaseMedia({ stableId, scopes, previousIds = [], current
   for (const id of previousIds.filter((mediaId) => mediaId && !currentIds.includes(mediaId))) {
     await runTransaction(async (transaction) => {
       const location = { stableId, collection: 'media', id };
-      const media = await readRecord(location, transaction);
-      if (isLiveRecord(media) && scopes.includes(media.scope) && !(await isReferenced(stableId, media))) {
+      const media = await readLiveRecord(location, transaction);
+      if (media && scopes.includes(media.scope) && !(await isReferenced(stableId, media))) {
         writeRecord(transaction, { ...location, previousRecord: media, changedFields: { deleted: true } });
       }
     });

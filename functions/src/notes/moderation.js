@@ -1,6 +1,6 @@
 // Only its author can write a note, so other people act on it through these functions.
 import { UserFacingError } from '../../../src/domain/errors';
-import { updateLiveRecord } from '../common/updateLiveRecord';
+import { updateLiveRecord } from '../common/records';
 
 export async function setNotePinned({ stableId, noteId, pinned, isAlert }, { userId }) {
   const changedFields = { pinned, isAlert: pinned && isAlert };

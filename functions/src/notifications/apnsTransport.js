@@ -2,6 +2,7 @@ import { sign } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:http2';
 import { text as readText } from 'node:stream/consumers';
+import { requireVariables } from '../../../src/domain/environment';
 import { MINUTE_MS } from '../../../src/domain/time/calendar';
 
 const REQUIRED_VARIABLES = ['APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_PRIVATE_KEY', 'APNS_BUNDLE_ID'];
@@ -39,28 +40,25 @@ async function postJson(url, headers, payload) {
   }
 }
 
-/** Returns the push transport for iOS. `config.APNS_URL` selects the sandbox for development builds. */
-export function createApnsTransport(config) {
+/** Returns the push transport for iOS. `environment.APNS_URL` selects the sandbox for development builds. */
+export function createApnsTransport(environment) {
   let providerToken = { value: null, issuedAt: 0 };
 
   function getProviderToken() {
     const now = Date.now();
     if (now - providerToken.issuedAt > PROVIDER_TOKEN_LIFETIME_MS) {
-      providerToken = { value: signProviderToken(config, now), issuedAt: now };
+      providerToken = { value: signProviderToken(environment, now), issuedAt: now };
     }
     return providerToken.value;
   }
 
   return {
     async send({ token, title, body, data }) {
-      const missingVariables = REQUIRED_VARIABLES.filter((name) => !config[name]);
-      if (missingVariables.length > 0) {
-        throw new Error(`${missingVariables.join(', ')} must be set to send through APNs`);
-      }
+      requireVariables(environment, REQUIRED_VARIABLES);
       const headers = {
         ':path': `/3/device/${encodeURIComponent(token)}`,
         authorization: `bearer ${getProviderToken()}`,
-        'apns-topic': config.APNS_BUNDLE_ID,
+        'apns-topic': environment.APNS_BUNDLE_ID,
         'apns-push-type': 'alert',
         'apns-collapse-id': data.notificationId,
       };
@@ -70,7 +68,11 @@ export function createApnsTransport(config) {
         body: data,
       };
 
-      const { status, responseText } = await postJson(config.APNS_URL || PRODUCTION_URL, headers, payload);
+      const { status, responseText } = await postJson(
+        environment.APNS_URL || PRODUCTION_URL,
+        headers,
+        payload,
+      );
       if (status === 200) {
         return { isTokenRejected: false };
       }

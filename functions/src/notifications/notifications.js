@@ -4,13 +4,12 @@ import {
   buildRecordNotificationsQuery,
   getNotificationsPath,
 } from '../../../src/domain/notifications/queries';
-import { isLiveRecord } from '../../../src/domain/records/records';
 import { DAY_MS } from '../../../src/domain/time/calendar';
-import { readMembership } from '../common/callable';
 import { deleteDocuments } from '../common/deleteDocuments';
 import { getReference, readDocument, runTransaction } from '../common/documents';
 import { hashKey } from '../common/hashKey';
-import { readRecord } from '../common/records';
+import { readMembership } from '../common/membership';
+import { readLiveRecord } from '../common/records';
 import { sendPush } from './sendPush';
 
 const MAX_BODY_LENGTH = 180;
@@ -37,8 +36,8 @@ function storeNotifications({ notification, recipientIds, isCurrent }) {
     }
 
     const { collection } = NOTIFICATION_TYPES[type];
-    const record = await readRecord({ stableId, collection, id: recordId }, transaction);
-    if (!isLiveRecord(record) || !isCurrent(record)) {
+    const record = await readLiveRecord({ stableId, collection, id: recordId }, transaction);
+    if (!record || !isCurrent(record)) {
       return [];
     }
     const isNewByIndex = await Promise.all(recipientIds.map(isNewRecipient));

@@ -6,10 +6,10 @@ import { createFcmTransport } from './fcmTransport';
  * Returns the transport whose `send({ platform, token, title, body, data })` resolves to
  * `{ isTokenRejected }`. An iOS device token is an APNs token, which FCM does not accept.
  */
-export function createPushTransport(config) {
+export function createPushTransport(environment) {
   const transportsByPlatform = {
     android: createFcmTransport((message) => getMessaging().send(message)),
-    ios: createApnsTransport(config),
+    ios: createApnsTransport(environment),
   };
   return { send: (push) => transportsByPlatform[push.platform].send(push) };
 }

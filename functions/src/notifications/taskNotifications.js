@@ -1,4 +1,5 @@
 import { isLiveRecord } from '../../../src/domain/records/records';
+import { isOpenTask } from '../../../src/domain/tasks/schema';
 import { getShortName } from '../../../src/domain/text/format';
 import { SERVER_USER_ID } from '../common/records';
 import { readMemberName } from './names';
@@ -10,9 +11,7 @@ function getAssigneeId(task) {
 
 function isAssignedByTeammate(task, previousTask) {
   const isRecurrence = !isLiveRecord(previousTask) && task.parentTaskId !== null;
-  return (
-    !isRecurrence && task.status !== 'done' && ![SERVER_USER_ID, task.assigneeId].includes(task.updatedBy)
-  );
+  return !isRecurrence && isOpenTask(task) && ![SERVER_USER_ID, task.assigneeId].includes(task.updatedBy);
 }
 
 /** Notifies the new assignee of the task `record`, and withdraws the notification of the previous one. */

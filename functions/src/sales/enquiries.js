@@ -3,10 +3,10 @@ import { UserFacingError } from '../../../src/domain/errors';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time/calendar';
 import { readDocument, runTransaction } from '../common/documents';
 import { checkRateLimit } from '../common/rateLimits';
-import { writeRecord } from '../common/records';
+import { readLiveRecord, writeRecord } from '../common/records';
 import { renderMail } from '../mail/renderMail';
 import { createNotifications, removeNotifications } from '../notifications/notifications';
-import { readListingAndHorse, readLiveRecord } from './listingRecords';
+import { readListingAndHorse } from './listingRecords';
 
 const EMAIL_LIMIT = {
   maxCount: 5,

@@ -1,16 +1,9 @@
 import { MEDIA_VARIANTS } from '../../../src/domain/media/encoding';
 import { getVerifiedRemoteId } from '../../../src/domain/media/remoteIds';
 import { getHorseScope, getListingScope } from '../../../src/domain/media/scopes';
-import { isLiveRecord } from '../../../src/domain/records/records';
-import { readRecord } from '../common/records';
+import { readLiveRecord } from '../common/records';
 
 export const getSlugPath = (slug) => `publicSlugs/${slug}`;
-
-/** Returns the live record at `location`, or null. */
-export async function readLiveRecord(location, transaction) {
-  const record = await readRecord(location, transaction);
-  return isLiveRecord(record) ? record : null;
-}
 
 /** Returns `{ listing, horse }`. Each is null if it is absent, deleted or malformed. */
 export async function readListingAndHorse({ stableId, listingId }, transaction) {

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { requireVariables } from '../../../src/domain/environment';
 import { UserFacingError } from '../../../src/domain/errors';
 import { buildCollectionQuery } from '../../../src/domain/records/queries';
 import {
@@ -11,27 +12,23 @@ import {
 } from '../../../src/domain/sales/listings';
 import { joinNames } from '../../../src/domain/text/format';
 import { getReference, runTransaction } from '../common/documents';
-import { readLiveRecords, writeRecord } from '../common/records';
+import { readLiveRecords, updateRecord } from '../common/records';
 import { getSlugPath, readListingAndHorse, readPublicMedia } from './listingRecords';
 
 const SLUG_RANDOM_BYTES = 6;
 
 /** Writes `changedFields`, which hold a new status, to `listing`. The status of its `horse` follows. */
 function writeStatus(transaction, { stableId, userId, listing, horse, changedFields }) {
-  const writeNextVersion = (collection, previousRecord, fields) =>
-    writeRecord(transaction, {
-      stableId,
-      userId,
-      collection,
-      id: previousRecord.id,
-      previousRecord,
-      changedFields: fields,
-    });
-
-  writeNextVersion('saleListings', listing, changedFields);
+  updateRecord(transaction, { stableId, userId, collection: 'saleListings', record: listing, changedFields });
   const horseStatus = horse && getHorseStatus(changedFields.status, horse.status);
   if (horse && horseStatus !== horse.status) {
-    writeNextVersion('horses', horse, { status: horseStatus });
+    updateRecord(transaction, {
+      stableId,
+      userId,
+      collection: 'horses',
+      record: horse,
+      changedFields: { status: horseStatus },
+    });
   }
 }
 
@@ -72,9 +69,7 @@ async function checkPublishable({ stableId, listing, horse, isBreedingOnlyConfir
 
 /** Publishes a listing and returns its `url`. The slug is chosen once, so the address never changes. */
 export function publishListing({ stableId, listingId, isBreedingOnlyConfirmed }, { userId }, publicBaseUrl) {
-  if (!publicBaseUrl) {
-    throw new Error('PUBLIC_BASE_URL must be set to publish a listing');
-  }
+  requireVariables({ PUBLIC_BASE_URL: publicBaseUrl });
   return runTransaction(async (transaction) => {
     const { listing, horse } = await requireListing({ stableId, listingId }, transaction);
     if (listing.status === 'published') {

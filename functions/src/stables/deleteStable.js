@@ -3,9 +3,9 @@ import { buildStableReadMarkersQuery } from '../../../src/domain/chat/queries';
 import { buildStableNotificationsQuery } from '../../../src/domain/notifications/queries';
 import { buildStableSlugsQuery } from '../../../src/domain/stables/queries';
 import { isOwner } from '../../../src/domain/team/roles';
-import { requireMembership } from '../common/callable';
 import { deleteDocuments } from '../common/deleteDocuments';
 import { getReference, runTransaction } from '../common/documents';
+import { requireMembership } from '../common/membership';
 
 // The default of 500 takes minutes for a year of feed logs. The writer backs off if Firestore throttles it.
 const DELETES_PER_SECOND = 5000;

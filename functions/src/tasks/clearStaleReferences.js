@@ -35,16 +35,16 @@ export async function clearStaleReferences({ stableId, record, previousRecord })
   if (staleIds.length === 0) {
     return;
   }
-  const key = { stableId, collection: 'tasks', id: record.id };
+  const location = { stableId, collection: 'tasks', id: record.id };
   await runTransaction(async (transaction) => {
-    const task = await readRecord(key, transaction);
+    const task = await readRecord(location, transaction);
     const { assigneeId, horseIds } = getOpenReferences(task);
     if ([assigneeId, ...horseIds].some((id) => staleIds.includes(id))) {
       const changedFields = {
         assigneeId: staleIds.includes(assigneeId) ? null : assigneeId,
         horseIds: horseIds.filter((id) => !staleIds.includes(id)),
       };
-      writeRecord(transaction, { ...key, previousRecord: task, changedFields });
+      writeRecord(transaction, { ...location, previousRecord: task, changedFields });
     }
   });
 }

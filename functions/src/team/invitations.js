@@ -1,5 +1,5 @@
 import { hashKey } from '../common/hashKey';
-import { updateLiveRecord } from '../common/updateLiveRecord';
+import { updateLiveRecord } from '../common/records';
 
 /** Returns the `{ stableId, collection, id }` of the one invitation that a stable can have for `email`. */
 export function getInvitationLocation({ stableId, email }) {

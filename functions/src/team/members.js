@@ -1,9 +1,9 @@
 // Each function checks the roles again in its transaction, so that racing calls leave exactly one owner.
 import { UserFacingError } from '../../../src/domain/errors';
 import { isOwner } from '../../../src/domain/team/roles';
-import { readMembership, requireMembership } from '../common/callable';
 import { getReference, runTransaction } from '../common/documents';
-import { writeRecord } from '../common/records';
+import { readMembership, requireMembership } from '../common/membership';
+import { updateRecord } from '../common/records';
 import { changeMembership, REMOVAL_FIELDS } from './memberships';
 import { resolveAccess } from './resolveAccess';
 
@@ -43,11 +43,10 @@ export function transferOwnership({ stableId, userId }, caller) {
   return runMemberTransaction({ stableId, userId }, caller, async (transaction, nextOwner) => {
     const owner = await readMembership(stableId, caller.userId, transaction);
     await changeMembership(transaction, { stableId, member: owner, changedFields: { role: 'member' } });
-    writeRecord(transaction, {
+    updateRecord(transaction, {
       stableId,
       collection: 'members',
-      id: userId,
-      previousRecord: nextOwner,
+      record: nextOwner,
       changedFields: { role: 'owner', sharedHorseIds: [] },
     });
     transaction.update(getReference(`stables/${stableId}`), { ownerId: userId });

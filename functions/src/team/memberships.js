@@ -4,7 +4,7 @@ import { canReadNotification } from '../../../src/domain/notifications/notificat
 import { buildMemberNotificationsQuery } from '../../../src/domain/notifications/queries';
 import { buildMemberOpenTasksQuery } from '../../../src/domain/team/queries';
 import { getReference, readDocuments } from '../common/documents';
-import { readLiveRecords, writeRecord } from '../common/records';
+import { readLiveRecords, updateRecord } from '../common/records';
 
 /** The record outlasts the membership, so that the person's notes and messages keep their name. */
 export const REMOVAL_FIELDS = { status: 'removed', sharedHorseIds: [] };
@@ -33,15 +33,11 @@ export async function changeMembership(transaction, { stableId, member, changedF
     isRemoved ? readLiveRecords('tasks', buildMemberOpenTasksQuery(memberKey), transaction) : [],
   ]);
 
-  const updateRecord = (collection, record, fields) =>
-    writeRecord(transaction, {
-      stableId,
-      collection,
-      id: record.id,
-      previousRecord: record,
-      changedFields: fields,
-    });
-  updateRecord('members', member, changedFields);
-  openTasks.forEach((task) => updateRecord('tasks', task, { assigneeId: null }));
-  [...notificationPaths, ...readMarkerPaths].forEach((path) => transaction.delete(getReference(path)));
+  updateRecord(transaction, { stableId, collection: 'members', record: member, changedFields });
+  for (const record of openTasks) {
+    updateRecord(transaction, { stableId, collection: 'tasks', record, changedFields: { assigneeId: null } });
+  }
+  for (const path of [...notificationPaths, ...readMarkerPaths]) {
+    transaction.delete(getReference(path));
+  }
 }

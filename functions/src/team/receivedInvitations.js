@@ -1,13 +1,12 @@
 // Anyone can sign up with any address, so only a verified one gives access to its invitations.
 import { UserFacingError } from '../../../src/domain/errors';
-import { isLiveRecord } from '../../../src/domain/records/records';
 import { isExpired } from '../../../src/domain/team/invitations';
 import { buildReceivedInvitationsQuery } from '../../../src/domain/team/queries';
 import { memberSchema } from '../../../src/domain/team/schema';
 import { readDisplayName } from '../accounts/displayName';
-import { readMembership } from '../common/callable';
 import { readDocument, readDocuments, runTransaction } from '../common/documents';
-import { readRecord, writeRecord } from '../common/records';
+import { readMembership } from '../common/membership';
+import { readLiveRecord, readRecord, writeRecord } from '../common/records';
 import { deleteInvitation, getInvitationLocation } from './invitations';
 
 function requireVerifiedEmail(token) {
@@ -55,8 +54,8 @@ export function acceptInvite({ stableId }, { userId, token }) {
     if (await readMembership(stableId, userId, transaction)) {
       return { stableId };
     }
-    const invitation = await readRecord(invitationLocation, transaction);
-    if (!isLiveRecord(invitation)) {
+    const invitation = await readLiveRecord(invitationLocation, transaction);
+    if (!invitation) {
       throw new UserFacingError('This invitation is no longer available.', { code: 'not-found' });
     }
     if (isExpired(invitation, Date.now())) {

@@ -1,5 +1,5 @@
 import { getCollectionPath } from '../records/paths';
-import { CURSOR_OVERLAP_MS } from '../records/queries';
+import { buildDeltaFilter } from '../records/queries';
 import { getChannelHorseId } from './channels';
 
 export const MESSAGE_PAGE_SIZE = 50;
@@ -16,10 +16,6 @@ function filterMessages({ stableId, channel }, ...filters) {
   };
 }
 
-function getDeltaFilter(updatedAt) {
-  return ['updatedAt', '>=', Math.max(0, updatedAt - CURSOR_OVERLAP_MS)];
-}
-
 /** A tombstone has no `createdAt`, so this order omits it. */
 export function buildLatestMessagesQuery({ stableId, channel, limit = MESSAGE_PAGE_SIZE }) {
   return { ...filterMessages({ stableId, channel }), orderBy: ['createdAt', 'desc'], limit };
@@ -31,11 +27,11 @@ export function buildEarlierMessagesQuery({ stableId, channel, endAt, limit }) {
 }
 
 export function buildMessageDeltaQuery({ stableId, channel, updatedAt }) {
-  return filterMessages({ stableId, channel }, getDeltaFilter(updatedAt));
+  return filterMessages({ stableId, channel }, buildDeltaFilter(updatedAt));
 }
 
 export function buildReadMarkerDeltaQuery({ userId, updatedAt }) {
-  return { path: getReadMarkersPath(userId), filters: [getDeltaFilter(updatedAt)] };
+  return { path: getReadMarkersPath(userId), filters: [buildDeltaFilter(updatedAt)] };
 }
 
 export function buildMemberReadMarkersQuery({ userId, stableId }) {

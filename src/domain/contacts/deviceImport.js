@@ -1,6 +1,6 @@
+import { toDialString } from '../text/phoneNumbers';
 import { toSearchKey } from '../text/search';
 import { contactFormSchema, MAX_CONTACT_NAME_LENGTH } from './formSchema';
-import { toDialString } from './links';
 import { buildContactEntry, sortContactEntries } from './search';
 
 // The same number is written with and without its country code, so only its last digits are compared.

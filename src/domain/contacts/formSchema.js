@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { emailInputSchema, makeOptionalTextInput, makeRequiredTextInput } from '../forms/inputSchemas';
+import {
+  emailInputSchema,
+  makeOptionalTextInput,
+  makeRequiredTextInput,
+  phoneInputSchema,
+} from '../forms/inputSchemas';
 import { makeEnum } from '../records/fieldSchemas';
-import { toDialString } from './links';
 import { CONTACT_TYPE_LABELS } from './schema';
 
 export const MAX_CONTACT_NAME_LENGTH = 120;
@@ -10,10 +14,7 @@ export const contactFormSchema = z.object({
   name: makeRequiredTextInput(MAX_CONTACT_NAME_LENGTH, 'Enter a name.'),
   type: makeEnum(CONTACT_TYPE_LABELS, 'Choose a type.'),
   company: makeOptionalTextInput(MAX_CONTACT_NAME_LENGTH),
-  phone: makeOptionalTextInput(40).refine(
-    (phone) => phone === null || toDialString(phone).length >= 3,
-    'That doesn’t look like a phone number.',
-  ),
+  phone: phoneInputSchema,
   email: makeOptionalTextInput(254).pipe(emailInputSchema.nullable()),
   notes: makeOptionalTextInput(4000),
   horseIds: z.array(z.string()).max(2000, 'Link 2,000 horses or fewer.'),

@@ -1,10 +1,5 @@
 import { phone as parsePhoneNumber } from 'phone';
-
-/** Returns the digits to dial for `phone`, without an extension or the "(0)" that follows a country code. */
-export function toDialString(phone) {
-  const [number = ''] = /\+?\d[\d\s()./\-‐‑–]*/.exec(phone) ?? [];
-  return number.replace('(0)', '').replace(/[^\d+]/g, '');
-}
+import { toDialString } from '../text/phoneNumbers';
 
 /** WhatsApp needs a country code. That of `regionCode` is assumed only for a valid mobile number there. */
 function getWhatsAppUrl(dialString, regionCode) {

@@ -1,5 +1,5 @@
 import { sortByKey } from '../arrays';
-import { buildSearchText, toSearchKey, toSortKey } from '../text/search';
+import { buildSearchText, toSortKey } from '../text/search';
 
 /** Returns `{ id, contact, sortKey, searchText }`, so that a search keystroke normalises only the query. */
 export function buildContactEntry(contact) {
@@ -14,9 +14,4 @@ export function buildContactEntry(contact) {
 
 export function sortContactEntries(entries) {
   return sortByKey(entries, ({ sortKey }) => sortKey);
-}
-
-export function searchContactEntries(entries, query) {
-  const queryKey = toSearchKey(query);
-  return entries.filter(({ searchText }) => searchText.includes(queryKey));
 }

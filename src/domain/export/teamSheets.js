@@ -2,11 +2,11 @@ import { formatMessageText } from '../chat/mentions';
 import { CONTACT_TYPE_LABELS } from '../contacts/schema';
 import { toMajorUnits } from '../sales/price';
 import { LISTING_STATUS_LABELS } from '../sales/schema';
+import { getDueDate, getDueTime } from '../tasks/dueDates';
 import { formatRecurrence } from '../tasks/recurrence';
 import { TASK_CATEGORY_LABELS, TASK_STATUS_LABELS } from '../tasks/schema';
 import { ROLE_LABELS } from '../team/roles';
 import { FORMER_MEMBER_NAME } from '../team/schema';
-import { toCalendarDate, toClockTime } from '../time/calendar';
 import {
   defineColumn,
   defineInstantColumn,
@@ -24,11 +24,8 @@ export const TEAM_SHEETS = [
     collection: 'tasks',
     orderField: 'dueAt',
     columns: [
-      ['Due', (task, { timeZone }) => task.dueAt && toCalendarDate(task.dueAt, timeZone)],
-      [
-        'Time',
-        (task, { timeZone }) => (task.dueAt && task.hasDueTime ? toClockTime(task.dueAt, timeZone) : null),
-      ],
+      ['Due', (task, { timeZone }) => getDueDate(task, timeZone)],
+      ['Time', (task, { timeZone }) => getDueTime(task, timeZone)],
       defineColumn('Task', 'title'),
       defineReferenceColumn('For', 'horseIds', 'horses'),
       defineLabelColumn('Category', 'category', TASK_CATEGORY_LABELS),

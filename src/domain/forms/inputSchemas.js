@@ -1,6 +1,7 @@
 // Building blocks of form schemas, which turn typed text into record fields.
 import { z } from 'zod';
 import { formatInteger } from '../text/format';
+import { toDialString } from '../text/phoneNumbers';
 
 export function makeTextInput(maxLength) {
   return z
@@ -35,6 +36,11 @@ export function makeParsedInput(parseText) {
 export const emailInputSchema = makeRequiredTextInput(254, 'Enter an email address.')
   .toLowerCase()
   .pipe(z.email('That doesn’t look like an email address.'));
+
+export const phoneInputSchema = makeOptionalTextInput(40).refine(
+  (phone) => phone === null || toDialString(phone).length >= 3,
+  'That doesn’t look like a phone number.',
+);
 
 /** Converts `labels`, a map of value to label, to the options of a select field. */
 export function toOptions(labels) {

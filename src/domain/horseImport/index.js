@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { groupByKey } from '../arrays';
 import { UserFacingError } from '../errors';
 import { toSearchKey } from '../text/search';
-import { toCalendarDate } from '../time/calendar';
+import { getToday } from '../time/calendar';
 import { detectDateOrder } from './birthDates';
 import { findHeaderRow, matchColumns } from './columns';
 import { checkRowCount } from './limits';
@@ -60,7 +60,7 @@ export function summariseRows(parsedRows) {
  * Parses a CSV horse list. Returns the `horses` of the valid rows, the `ambiguities` that `answers` has not
  * settled, and the `validationErrors`. An error in the file as a whole has the `rowNumber` null.
  */
-export function parseHorseCsv(text, { today = toCalendarDate(Date.now(), 'UTC'), answers = {} } = {}) {
+export function parseHorseCsv(text, { today = getToday('UTC'), answers = {} } = {}) {
   try {
     const table = readTable(readCsvRows(text));
     const [missingField] = listMissingFields(table.columnFields);

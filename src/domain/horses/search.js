@@ -1,4 +1,4 @@
-import { buildSearchText, foldText, toSearchKey, toSortKey } from '../text/search';
+import { buildSearchText, foldText, toSortKey } from '../text/search';
 
 export const EMPTY_HORSE_FILTERS = { sex: null, status: null, tag: null };
 
@@ -21,11 +21,6 @@ export function buildHorseEntry(horse) {
       ...horse.tags,
     ]),
   };
-}
-
-export function searchHorseEntries(entries, query) {
-  const queryKey = toSearchKey(query);
-  return queryKey === '' ? entries : entries.filter((entry) => entry.searchText.includes(queryKey));
 }
 
 export function filterHorseEntries(entries, { sex, status, tag }) {

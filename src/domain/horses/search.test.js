@@ -1,5 +1,6 @@
 import { buildHorse } from '../../../test/support/factories';
-import { buildHorseEntry, filterHorseEntries, searchHorseEntries } from './search';
+import { searchEntries } from '../text/search';
+import { buildHorseEntry, filterHorseEntries } from './search';
 import { listTags } from './tags';
 
 const HORSES = [
@@ -25,7 +26,7 @@ test.each([
   ['a tag', 'livery', ['Zoë', 'Casimir']],
   ['nothing across two fields', 'casimirclarimo', []],
 ])('search finds %s', (_description, query, expectedNames) => {
-  expect(listNames(searchHorseEntries(ENTRIES, query))).toEqual(expectedNames);
+  expect(listNames(searchEntries(ENTRIES, query))).toEqual(expectedNames);
 });
 
 test.each([

@@ -4,16 +4,20 @@ import { MINUTE_MS } from '../time/calendar';
 import { getCollectionPath } from './paths';
 
 // A server timestamp is the request time, so a write can commit after a later-stamped one.
-export const CURSOR_OVERLAP_MS = MINUTE_MS;
+const CURSOR_OVERLAP_MS = MINUTE_MS;
 
 /** Returns the whole `collection`, or the part that matches one `filter`, which needs no composite index. */
 export function buildCollectionQuery({ stableId, collection, filter }) {
   return { path: getCollectionPath(stableId, collection), filters: filter ? [filter] : [] };
 }
 
+/** Returns the filter for the writes since the cursor `updatedAt`. */
+export function buildDeltaFilter(updatedAt) {
+  return ['updatedAt', '>=', Math.max(0, updatedAt - CURSOR_OVERLAP_MS)];
+}
+
 export function buildDeltaQuery({ stableId, collection, updatedAt }) {
-  const startAt = Math.max(0, updatedAt - CURSOR_OVERLAP_MS);
-  return buildCollectionQuery({ stableId, collection, filter: ['updatedAt', '>=', startAt] });
+  return buildCollectionQuery({ stableId, collection, filter: buildDeltaFilter(updatedAt) });
 }
 
 export function buildLatestWriteQuery({ stableId, collection }) {

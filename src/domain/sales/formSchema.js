@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { makeOptionalTextInput, makeTextInput } from '../forms/inputSchemas';
+import { makeOptionalTextInput, makeTextInput, phoneInputSchema } from '../forms/inputSchemas';
 import { mediaDraftsSchema } from '../media/schema';
 import { listMissingRequirements } from './listings';
 import { parsePrice, toPriceText } from './price';
@@ -7,7 +7,6 @@ import { parsePrice, toPriceText } from './price';
 export const MAX_LISTING_MEDIA_COUNT = 50;
 export const MEDIA_LIMIT_MESSAGE = `A listing can have up to ${MAX_LISTING_MEDIA_COUNT} photos and videos.`;
 
-const PHONE_PATTERN = /^\+?(?:[\s().\-/]*\d){5,}$/;
 const ISSUE_BY_REQUIREMENT = {
   photo: {
     path: ['mediaIds'],
@@ -51,10 +50,7 @@ export function createListingFormSchema({ isPublished, getMedia }) {
       showColour: z.boolean(),
       showRegistrations: z.boolean(),
       location: makeOptionalTextInput(120),
-      contactPhone: makeOptionalTextInput(40).refine(
-        (phone) => phone === null || PHONE_PATTERN.test(phone),
-        'Enter a phone number such as +44 1632 960123.',
-      ),
+      contactPhone: phoneInputSchema,
     })
     .transform(parsePriceField)
     .superRefine(checkRequirements);

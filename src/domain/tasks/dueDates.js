@@ -1,5 +1,6 @@
 import { toCalendarDate, toClockTime, toInstant } from '../time/calendar';
 import { formatInstant, formatRelativeDate } from '../time/format';
+import { isOpenTask } from './schema';
 
 // Midday keeps its date if the stable moves to a nearby time zone.
 const UNTIMED_CLOCK_TIME = '12:00';
@@ -22,7 +23,7 @@ export function getDueTime(task, timeZone) {
 
 /** A task becomes overdue when its day ends, whatever its time. */
 export function isOverdue(task, { today, timeZone }) {
-  return task.status !== 'done' && task.dueAt !== null && getDueDate(task, timeZone) < today;
+  return isOpenTask(task) && task.dueAt !== null && getDueDate(task, timeZone) < today;
 }
 
 /** Returns "08:00", "Yesterday 17:00" or "Tomorrow", and null for an undated task. */
@@ -32,5 +33,5 @@ export function formatDue(task, { today, timeZone }) {
   }
   return task.hasDueTime
     ? formatInstant(task.dueAt, { today, timeZone })
-    : formatRelativeDate(toCalendarDate(task.dueAt, timeZone), today);
+    : formatRelativeDate(getDueDate(task, timeZone), today);
 }

@@ -20,6 +20,12 @@ export function buildSearchText(values) {
   return values.filter(Boolean).map(toSearchKey).join('\n');
 }
 
+/** Returns the `entries` whose `searchText`, from `buildSearchText`, contains `query`. */
+export function searchEntries(entries, query) {
+  const queryKey = toSearchKey(query);
+  return queryKey === '' ? entries : entries.filter((entry) => entry.searchText.includes(queryKey));
+}
+
 /** Returns a key for `compareKeys` that orders "Box 2" before "Box 10". `localeCompare` is slow on Hermes. */
 export function toSortKey(text) {
   return foldText(text).replace(/\d+/g, (digits) => digits.padStart(8, '0'));

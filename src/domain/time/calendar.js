@@ -62,3 +62,7 @@ export function countDaysBetween(startDate, endDate) {
 export function getYear(date) {
   return Number(date.slice(0, 4));
 }
+
+export function getToday(timeZone) {
+  return toCalendarDate(Date.now(), timeZone);
+}

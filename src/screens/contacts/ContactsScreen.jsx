@@ -15,8 +15,8 @@ import {
   ScreenSkeleton,
   SearchField,
 } from '../../components/ui';
-import { searchContactEntries } from '../../domain/contacts/search';
 import { formatCount } from '../../domain/text/format';
+import { searchEntries } from '../../domain/text/search';
 import { selectContactEntries } from '../../store/contacts/selectors';
 import { selectIsLoaded } from '../../store/records/selectors';
 import { selectIsOwner } from '../../store/session/selectors';
@@ -35,7 +35,7 @@ const renderItem = ({ contact }) => <ContactRow contact={contact} />;
 
 function ContactList({ entries }) {
   const [query, setQuery] = useState('');
-  const matches = searchContactEntries(entries, query);
+  const matches = searchEntries(entries, query);
   const sections = Object.entries(SECTION_TITLE_BY_TYPE).map(([type, title]) => ({
     title,
     items: matches.filter(({ contact }) => contact.type === type),

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { CardHeader, CardList, IconTile, ListRow } from '../../components/ui';
 import { UNASSIGNED } from '../../domain/tasks/filters';
+import { isOwner, isStaff } from '../../domain/team/roles';
 import { formatCount } from '../../domain/text/format';
 import { selectMembership } from '../../store/session/selectors';
 import { selectMyTasks, selectUnassignedTaskCount } from '../../store/tasks/selectors';
@@ -11,14 +12,14 @@ const MAX_ROW_COUNT = 8;
 
 export function MyTasksCard({ today }) {
   const openTaskBoard = useOpenTaskBoard();
-  const { userId, role } = useSelector(selectMembership);
+  const membership = useSelector(selectMembership);
   const tasks = useSelector((state) => selectMyTasks(state, today));
   // The owner has this count in the team's card.
   const unassignedCount = useSelector((state) =>
-    role === 'member' ? selectUnassignedTaskCount(state, today) : 0,
+    isStaff(membership) && !isOwner(membership) ? selectUnassignedTaskCount(state, today) : 0,
   );
   // A limited member's board holds only their own tasks, and has no assignee filter.
-  const openMyTasks = () => openTaskBoard({ assigneeId: role === 'limited' ? null : userId });
+  const openMyTasks = () => openTaskBoard({ assigneeId: isStaff(membership) ? membership.userId : null });
 
   return (
     <CardList>

@@ -3,7 +3,7 @@ import { listFollowUps } from '../../domain/breeding/gestation';
 import { buildDelete, markOptional } from '../../domain/records/changes';
 import { getDueDate, getDueTime, toDueFields } from '../../domain/tasks/dueDates';
 import { canEditTask } from '../../domain/tasks/permissions';
-import { toCalendarDate } from '../../domain/time/calendar';
+import { getToday } from '../../domain/time/calendar';
 import { saveEdits } from '../mutations/thunks';
 import { selectMembership, selectTimeZone } from '../session/selectors';
 import { selectTask } from '../tasks/selectors';
@@ -40,7 +40,7 @@ export function rescheduleFollowUps({ previousDetails, details }) {
     const followUps = details ? listFollowUps(details) : [];
     const isReschedulable = (task) =>
       task?.status === 'todo' &&
-      getDueDate(task, timeZone) > toCalendarDate(Date.now(), timeZone) &&
+      getDueDate(task, timeZone) > getToday(timeZone) &&
       canEditTask(task, selectMembership(state));
 
     const edits = listFollowUps(previousDetails).flatMap(({ title, taskId }) => {

@@ -5,7 +5,7 @@ import { XLSX_MIME_TYPE } from '../../domain/export/xlsxParts';
 import { applyChange } from '../../domain/records/changes';
 import { parseRecords } from '../../domain/records/records';
 import { toFileName } from '../../domain/text/format';
-import { toCalendarDate } from '../../domain/time/calendar';
+import { getToday } from '../../domain/time/calendar';
 import { selectStableMutations } from '../mutations/selectors';
 import { selectStable, selectStableId } from '../session/selectors';
 
@@ -39,7 +39,7 @@ export function exportRecords(onProgress) {
   return async (_dispatch, getState, { database, documents }) => {
     const { name, timeZone } = selectStable(getState());
     await documents.shareFile({
-      fileName: toFileName(`${name} ${toCalendarDate(Date.now(), timeZone)}`, 'xlsx'),
+      fileName: toFileName(`${name} ${getToday(timeZone)}`, 'xlsx'),
       bytes: await buildWorkbook({ readPages: createPageReader(getState(), database), timeZone, onProgress }),
       mimeType: XLSX_MIME_TYPE,
     });

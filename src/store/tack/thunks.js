@@ -9,7 +9,7 @@ export function addTackItems(horseId, fieldsList) {
   };
 }
 
-export function updateTackItem(baseRecord, fields) {
+export function updateTackItem({ baseRecord, fields }) {
   return saveEdit({
     label: `Edit ${fields.description}`,
     changes: [buildUpdate('tackItems', baseRecord, fields)],

@@ -5,7 +5,7 @@ import { findFreeSortIndex, positionTask } from '../../domain/tasks/ordering';
 import { canMoveTask } from '../../domain/tasks/permissions';
 import { getSkipFields } from '../../domain/tasks/recurrence';
 import { TASK_STATUS_LABELS } from '../../domain/tasks/schema';
-import { toCalendarDate } from '../../domain/time/calendar';
+import { getToday } from '../../domain/time/calendar';
 import { saveEdit, saveEdits } from '../mutations/thunks';
 import { selectRecordOrTombstone } from '../records/selectors';
 import { selectMembership, selectTimeZone, selectUserId } from '../session/selectors';
@@ -51,7 +51,7 @@ export function logTraining({ horseId, title, notes }) {
   return (dispatch, getState) => {
     const userId = selectUserId(getState());
     const timeZone = selectTimeZone(getState());
-    const dueFields = toDueFields({ dueDate: toCalendarDate(Date.now(), timeZone) }, timeZone);
+    const dueFields = toDueFields({ dueDate: getToday(timeZone) }, timeZone);
     const completionFields = { status: 'done', completedAt: Date.now(), completedBy: userId };
     const fields = { title, notes, horseIds: [horseId], category: 'training', assigneeId: userId };
     dispatch(createTask({ ...fields, ...dueFields, ...completionFields }));
@@ -124,7 +124,7 @@ export function updateTasks(verb, updates) {
 export function skipTask(task) {
   return (dispatch, getState) => {
     const timeZone = selectTimeZone(getState());
-    const fields = getSkipFields(task, { today: toCalendarDate(Date.now(), timeZone), timeZone });
+    const fields = getSkipFields(task, { today: getToday(timeZone), timeZone });
     if (!fields) {
       return null;
     }

@@ -1,4 +1,3 @@
-import { toDialString } from '../../../../src/domain/contacts/links';
 import { formatMediaLabel } from '../../../../src/domain/media/schema';
 import {
   ANCESTOR_PATHS,
@@ -7,6 +6,7 @@ import {
   isSirePath,
 } from '../../../../src/domain/pedigree/tree';
 import { joinDetails } from '../../../../src/domain/text/format';
+import { toDialString } from '../../../../src/domain/text/phoneNumbers';
 
 function buildMediaView(media, index, pagePath) {
   const isVideo = media.kind === 'video';

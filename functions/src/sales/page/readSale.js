@@ -1,10 +1,11 @@
 import { buildPedigree, PATHS_BY_GENERATION } from '../../../../src/domain/pedigree/tree';
 import { PUBLIC_STATUSES } from '../../../../src/domain/sales/listings';
 import { buildPublicListing } from '../../../../src/domain/sales/publicListing';
-import { toCalendarDate } from '../../../../src/domain/time/calendar';
+import { getToday } from '../../../../src/domain/time/calendar';
 import { isTimeZone } from '../../../../src/domain/time/timeZones';
 import { readDocument } from '../../common/documents';
-import { getSlugPath, readListingAndHorse, readLiveRecord, readPublicMedia } from '../listingRecords';
+import { readLiveRecord } from '../../common/records';
+import { getSlugPath, readListingAndHorse, readPublicMedia } from '../listingRecords';
 
 const SLUG_PATTERN = /^[a-z0-9-]{1,80}$/;
 
@@ -41,7 +42,7 @@ export async function readPublicFields(sale) {
     readPedigree(sale),
     readPublicMedia(sale),
   ]);
-  const today = toCalendarDate(Date.now(), isTimeZone(stable.timeZone) ? stable.timeZone : 'UTC');
+  const today = getToday(isTimeZone(stable.timeZone) ? stable.timeZone : 'UTC');
   return {
     ...buildPublicListing({ ...sale, pedigree, stableName: stable.name, today }),
     mediaList: mediaList.map(({ id, kind, width, height }) => ({ id, kind, width, height })),

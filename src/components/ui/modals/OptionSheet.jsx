@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { toggleItem } from '../../../domain/arrays';
-import { buildSearchText, toSearchKey } from '../../../domain/text/search';
+import { buildSearchText, searchEntries } from '../../../domain/text/search';
 import { Button } from '../Button';
 import { CardList, Divider } from '../Card';
 import { CheckCircle } from '../Checkbox';
@@ -14,16 +14,14 @@ import { Sheet } from './Sheet';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
+function addSearchText(option) {
+  const { label, description, keywords = [] } = option;
+  return { ...option, searchText: buildSearchText([label, description, ...keywords]) };
+}
+
 function SearchableOptions({ options, header, renderOption }) {
   const [query, setQuery] = useState('');
-  const searchTexts = useMemo(
-    () =>
-      options.map(({ label, description, keywords = [] }) =>
-        buildSearchText([label, description, ...keywords]),
-      ),
-    [options],
-  );
-  const queryKey = toSearchKey(query);
+  const entries = useMemo(() => options.map(addSearchText), [options]);
   return (
     <>
       <ScreenBlock>
@@ -31,7 +29,7 @@ function SearchableOptions({ options, header, renderOption }) {
         {header}
       </ScreenBlock>
       <FlatList
-        data={options.filter((_, index) => searchTexts[index].includes(queryKey))}
+        data={searchEntries(entries, query)}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={Divider}

@@ -11,8 +11,8 @@ import {
   SearchField,
 } from '../../../components/ui';
 import { createSavedPredicate } from '../../../domain/contacts/deviceImport';
-import { searchContactEntries } from '../../../domain/contacts/search';
 import { joinDetails } from '../../../domain/text/format';
+import { searchEntries } from '../../../domain/text/search';
 import { selectContacts } from '../../../store/contacts/selectors';
 
 const DeviceContactRow = memo(function DeviceContactRow({ contact, isSaved, isSelected, onToggle }) {
@@ -38,7 +38,7 @@ export function DeviceContactList({ entries, selectedIds, onToggle }) {
   const savedContacts = useSelector(selectContacts);
   const isSaved = useMemo(() => createSavedPredicate(savedContacts), [savedContacts]);
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchContactEntries(entries, query), [entries, query]);
+  const matches = useMemo(() => searchEntries(entries, query), [entries, query]);
 
   const renderItem = ({ contact }) => (
     <DeviceContactRow

@@ -11,8 +11,9 @@ import {
   ScreenSkeleton,
   SearchField,
 } from '../../../components/ui';
-import { EMPTY_HORSE_FILTERS, filterHorseEntries, searchHorseEntries } from '../../../domain/horses/search';
+import { EMPTY_HORSE_FILTERS, filterHorseEntries } from '../../../domain/horses/search';
 import { formatCount, joinDetails } from '../../../domain/text/format';
+import { searchEntries } from '../../../domain/text/search';
 import { selectHorseEntries } from '../../../store/horses/selectors';
 import { selectIsLoaded } from '../../../store/records/selectors';
 import { selectIsStaff, selectStable } from '../../../store/session/selectors';
@@ -48,7 +49,7 @@ export function HorsesScreen({ navigation }) {
     return <EmptyHorsesScreen />;
   }
 
-  const searchResults = searchHorseEntries(entries, query);
+  const searchResults = searchEntries(entries, query);
   const visibleEntries = filterHorseEntries(searchResults, filters);
   const filterProps = { entries: searchResults, filters, onChange: setFilters };
 

@@ -31,7 +31,7 @@ export function TackEditScreen({ navigation, route }) {
   const sizeExample = SIZE_EXAMPLE_BY_TYPE[useWatch({ control: form.control, name: 'type' })];
 
   function handleSubmit(fields) {
-    dispatch(baseRecord ? updateTackItem(baseRecord, fields) : addTackItems(horseId, [fields]));
+    dispatch(baseRecord ? updateTackItem({ baseRecord, fields }) : addTackItems(horseId, [fields]));
     navigation.goBack();
   }
 

@@ -12,7 +12,7 @@ import {
   SearchField,
 } from '../../../components/ui';
 import { formatCount } from '../../../domain/text/format';
-import { toSearchKey } from '../../../domain/text/search';
+import { searchEntries } from '../../../domain/text/search';
 import { selectFeedPlan, selectIsFeedLoaded } from '../../../store/nutrition/selectors';
 import { FeedHeader } from '../FeedHeader';
 import { CellSheet } from './CellSheet';
@@ -22,8 +22,7 @@ function SearchableGrid({ rows, date }) {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [openCell, setOpenCell] = useState(null);
-  const queryKey = toSearchKey(query);
-  const visibleRows = rows.filter(({ searchText }) => searchText.includes(queryKey));
+  const visibleRows = searchEntries(rows, query);
 
   const handleCellPress = useCallback(
     ({ isEmpty, ...cell }) => (isEmpty ? navigation.navigate('FeedItemEdit', cell) : setOpenCell(cell)),
