@@ -46,6 +46,7 @@ const services = {
   documents,
   push: createPush(),
   socialSignIn: createSocialSignIn({
+    apiKey: config.apiKey,
     googleIosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     googleAndroidClientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
     appleClientId: process.env.EXPO_PUBLIC_APPLE_CLIENT_ID,

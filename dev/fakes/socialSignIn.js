@@ -10,8 +10,10 @@ export function createFakeSocialSignIn() {
     async requestCredentials(providerId) {
       const { profile } = socialSignIn;
       const claims = profile && { ...profile, sub: profile.email, email_verified: true };
-      return claims && { providerId, idToken: JSON.stringify(claims) };
+      return claims && { providerId, idToken: JSON.stringify(claims), authorizationCode: 'fake-code' };
     },
+
+    revokeAppleAccess: async () => {},
   };
   return socialSignIn;
 }

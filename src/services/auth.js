@@ -64,6 +64,8 @@ export function createAuth(firebaseAuth) {
   return {
     getUserId: () => firebaseAuth.currentUser?.uid ?? null,
 
+    getIdToken: () => firebaseAuth.currentUser.getIdToken(),
+
     subscribe: (onUserId) => onAuthStateChanged(firebaseAuth, (user) => onUserId(user?.uid ?? null)),
 
     async signIn(credentials) {

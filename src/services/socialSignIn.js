@@ -9,6 +9,8 @@ const GOOGLE_ENDPOINTS = {
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
 };
 
+const REVOCATION_URL = 'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
+
 /** Runs the authorisation code flow with PKCE, which needs no client secret. */
 async function requestGoogleCredentials(clientId) {
   const { ios, android } = Constants.expoConfig;
@@ -38,12 +40,12 @@ async function requestGoogleCredentials(clientId) {
 async function requestAppleCredentials() {
   const rawNonce = randomUUID();
   try {
-    const { identityToken, fullName } = await signInWithAppleAsync({
+    const { identityToken, authorizationCode, fullName } = await signInWithAppleAsync({
       requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
     });
     const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { providerId: 'apple.com', idToken: identityToken, rawNonce, displayName };
+    return { providerId: 'apple.com', idToken: identityToken, rawNonce, authorizationCode, displayName };
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') {
       return null;
@@ -52,8 +54,28 @@ async function requestAppleCredentials() {
   }
 }
 
+/** The SDK's `revokeAccessToken` takes only an access token, and a native sign-in issues an authorisation code. */
+async function revokeAppleAccess({ apiKey, authorizationCode, firebaseIdToken }) {
+  const response = await fetch(`${REVOCATION_URL}?key=${apiKey}`, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      'X-Ios-Bundle-Identifier': Constants.expoConfig.ios.bundleIdentifier,
+    },
+    body: JSON.stringify({
+      providerId: 'apple.com',
+      tokenType: 'CODE',
+      token: authorizationCode,
+      idToken: firebaseIdToken,
+    }),
+  });
+  if (!response.ok) {
+    throw new Error(`accounts:revokeToken failed with HTTP status ${response.status}`);
+  }
+}
+
 /** A provider is offered only if it has a client id for this platform. */
-export function createSocialSignIn({ googleIosClientId, googleAndroidClientId, appleClientId }) {
+export function createSocialSignIn({ apiKey, googleIosClientId, googleAndroidClientId, appleClientId }) {
   const isIos = Platform.OS === 'ios';
   const googleClientId = isIos ? googleIosClientId : googleAndroidClientId;
   return {
@@ -62,5 +84,7 @@ export function createSocialSignIn({ googleIosClientId, googleAndroidClientId, a
     /** Resolves to the `credentials` of the auth adapter, or to null if the user cancels. */
     requestCredentials: (providerId) =>
       providerId === 'apple.com' ? requestAppleCredentials() : requestGoogleCredentials(googleClientId),
+
+    revokeAppleAccess: (tokens) => revokeAppleAccess({ ...tokens, apiKey }),
   };
 }

@@ -12,6 +12,7 @@ jest.mock('expo-crypto', () => ({
 }));
 
 const socialSignIn = createSocialSignIn({
+  apiKey: 'api-key',
   googleIosClientId: 'google-client',
   appleClientId: 'apple-client',
 });
@@ -25,6 +26,19 @@ test('Apple receives the hashed nonce and Firebase the raw one', async () => {
 
   expect(signInAsync).toHaveBeenCalledWith(expect.objectContaining({ nonce: 'hashed-nonce' }));
   expect(credentials).toMatchObject({ idToken: 'apple-token', rawNonce: 'nonce' });
+});
+
+test('revokeAppleAccess sends the authorisation code to Firebase', async () => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValue(Response.json({}));
+
+  await socialSignIn.revokeAppleAccess({ authorizationCode: 'apple-code', firebaseIdToken: 'id-token' });
+
+  expect(JSON.parse(fetch.mock.calls[0][1].body)).toEqual({
+    providerId: 'apple.com',
+    tokenType: 'CODE',
+    token: 'apple-code',
+    idToken: 'id-token',
+  });
 });
 
 test('cancelling Apple gives no credentials', async () => {

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openTab, pressControl, renderApp, signInThroughScreens } from '../support/app';
+import {
+  fillField,
+  openTab,
+  pressButtons,
+  pressControl,
+  renderApp,
+  signInThroughScreens,
+} from '../support/app';
 import { openEmulatorApp } from '../support/emulatorApp';
 import {
   listMails,
@@ -29,7 +36,7 @@ async function signInWithProvider(providerName) {
   renderApp(device);
   await pressControl(`Continue with ${providerName}`);
   await screen.findByText('Create your stable');
-  return device.services.auth.getUserId();
+  return { userId: device.services.auth.getUserId(), socialSignIn: device.services.socialSignIn };
 }
 
 async function deleteAccountWithPassword(account, password) {
@@ -76,7 +83,7 @@ test('a password reset does not reveal that an address has no account', async ()
 });
 
 test.each(['Google', 'Apple'])('the first sign-in with %s creates the profile', async (providerName) => {
-  const userId = await signInWithProvider(providerName);
+  const { userId } = await signInWithProvider(providerName);
 
   expect(await readDocument(`users/${userId}`)).toMatchObject({
     authSubject: userId,
@@ -137,12 +144,35 @@ test('deleting an account with a wrong password shows an error', async () => {
 });
 
 test('a Google account is deleted after signing in with Google again', async () => {
-  const userId = await signInWithProvider('Google');
+  const { userId } = await signInWithProvider('Google');
   await pressControl('Settings');
   await pressControl('Delete account');
 
   await pressControl('Delete my account');
 
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  expect(await readDocument(`users/${userId}`)).toBeNull();
+});
+
+test('deleting an Apple account revokes its access', async () => {
+  const { socialSignIn } = await signInWithProvider('Apple');
+  const revokeAppleAccess = jest.spyOn(socialSignIn, 'revokeAppleAccess');
+
+  await pressButtons(['Settings', 'Delete account', 'Delete my account']);
+  await screen.findByText('Your account has been deleted.');
+
+  expect(revokeAppleAccess).toHaveBeenCalledWith({
+    authorizationCode: 'fake-code',
+    firebaseIdToken: expect.any(String),
+  });
+});
+
+test('an Apple account is deleted although the revocation fails', async () => {
+  const { userId, socialSignIn } = await signInWithProvider('Apple');
+  jest.spyOn(socialSignIn, 'revokeAppleAccess').mockRejectedValue(new Error('HTTP status 503'));
+
+  await pressButtons(['Settings', 'Delete account', 'Delete my account']);
+  await screen.findByText('Your account has been deleted.');
+
   expect(await readDocument(`users/${userId}`)).toBeNull();
 });

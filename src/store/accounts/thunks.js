@@ -11,8 +11,16 @@ export function updateProfile({ displayName }) {
 
 /** The server requires a recent sign-in, which `credentials` provide. */
 export function deleteAccount(credentials) {
-  return async (dispatch, _getState, { auth, callFunction }) => {
+  return async (dispatch, _getState, { auth, callFunction, socialSignIn }) => {
     await auth.reauthenticate(credentials);
+    if (credentials.providerId === 'apple.com') {
+      const tokens = {
+        authorizationCode: credentials.authorizationCode,
+        firebaseIdToken: await auth.getIdToken(),
+      };
+      // A failure must not prevent the deletion. The user can also revoke the access in their Apple account.
+      await socialSignIn.revokeAppleAccess(tokens).catch(() => {});
+    }
     await callFunction('deleteAccount');
     await dispatch(signOut());
   };
