@@ -11,7 +11,7 @@ import { createTeamFunctions } from './team';
 
 /**
  * Returns every Cloud Function by name.
- * `dependencies` is `{ mailTransport, pushTransport, objectStorage, publicBaseUrl }`.
+ * `dependencies` is `{ mailTransport, pushTransport, objectStorage, publicBaseUrl, appDownloadUrl }`.
  */
 export function createFunctions(dependencies) {
   return {

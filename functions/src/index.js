@@ -11,6 +11,7 @@ setGlobalOptions({ secrets: ['SMTP_URL', 'S3_SECRET_ACCESS_KEY', 'APNS_PRIVATE_K
 // Deployment loads this file without the configuration, so each adapter checks its values on first use.
 module.exports = createFunctions({
   publicBaseUrl: process.env.PUBLIC_BASE_URL,
+  appDownloadUrl: process.env.APP_DOWNLOAD_URL,
   mailTransport: createMailTransport(process.env),
   pushTransport: createPushTransport(process.env),
   objectStorage: createObjectStorage(process.env),

@@ -32,7 +32,10 @@ const listInvitations = () => listServerRecords(stableId, 'invitations');
 
 /** Runs the handler in this process, where `sendMail` can be replaced. */
 function inviteWithTransport(sendMail) {
-  return inviteMember({ stableId, email, role: 'member' }, { userId: owner.id, mailTransport: { sendMail } });
+  return inviteMember(
+    { stableId, email, role: 'member' },
+    { userId: owner.id, mailTransport: { sendMail }, appDownloadUrl: 'https://forelock.example/app' },
+  );
 }
 
 async function seedInvitee({ emailVerified, ...invitationFields } = {}) {
@@ -62,10 +65,23 @@ describe('inviteMember', () => {
     expect(invitations.map(({ expiresAt }) => Math.round((expiresAt - Date.now()) / DAY_MS))).toEqual([14]);
   });
 
-  test('keeps the invitation and reports it when the mail fails', async () => {
-    const result = await inviteWithTransport(() => Promise.reject(new Error('SMTP is down')));
+  test('links to the app', async () => {
+    const sendMail = jest.fn();
 
-    expect(result).toEqual({ isMailSent: false });
+    await inviteWithTransport(sendMail);
+
+    expect(sendMail.mock.calls[0][0].text).toContain('Get Forelock: https://forelock.example/app');
+  });
+
+  test('reports a mail that fails', async () => {
+    expect(await inviteWithTransport(() => Promise.reject(new Error('SMTP is down')))).toEqual({
+      isMailSent: false,
+    });
+  });
+
+  test('keeps the invitation when the mail fails', async () => {
+    await inviteWithTransport(() => Promise.reject(new Error('SMTP is down')));
+
     expect(await listInvitations()).toMatchObject([{ inviteEmail: email, hasMailFailed: true }]);
   });
 

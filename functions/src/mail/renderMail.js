@@ -26,6 +26,11 @@ const HTML_TEMPLATE = `<!doctype html>
           {{#steps}}<li style="padding:4px 0">{{.}}</li>{{/steps}}
         </ol>
         {{/steps.length}}
+        {{#link}}
+        <p style="margin:0 0 16px">
+          <a href="{{url}}" style="display:inline-block;padding:13px 24px;border-radius:14px;background:#23593F;color:#FFFFFF;font-weight:600;text-decoration:none">{{title}}</a>
+        </p>
+        {{/link}}
       </td>
     </tr>
     <tr><td style="padding:16px 28px;color:#58675E;font-size:13px;line-height:18px">{{footer}}</td></tr>
@@ -34,10 +39,11 @@ const HTML_TEMPLATE = `<!doctype html>
 </html>`;
 
 /** Returns the `{ text, html }` of a mail. Every parameter is plain text, which is escaped in `html`. */
-export function renderMail({ heading, paragraphs, quote = null, steps = [], footer }) {
+export function renderMail({ heading, paragraphs, quote = null, steps = [], link = null, footer }) {
   const stepLines = steps.map((step, index) => `${index + 1}. ${step}`).join('\n');
+  const linkLine = link && `${link.title}: ${link.url}`;
   return {
-    text: [heading, ...paragraphs, quote, stepLines, footer].filter(Boolean).join('\n\n'),
-    html: Mustache.render(HTML_TEMPLATE, { heading, paragraphs, quote, steps, footer }),
+    text: [heading, ...paragraphs, quote, stepLines, linkLine, footer].filter(Boolean).join('\n\n'),
+    html: Mustache.render(HTML_TEMPLATE, { heading, paragraphs, quote, steps, link, footer }),
   };
 }

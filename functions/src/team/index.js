@@ -15,10 +15,10 @@ function defineOwnerCallable(parameterSchemas, handleCall) {
   return defineCallable({ schema: stableSchema.extend(parameterSchemas), isAllowed: isOwner }, handleCall);
 }
 
-export function createTeamFunctions({ mailTransport }) {
+export function createTeamFunctions({ mailTransport, appDownloadUrl }) {
   return {
     inviteMember: defineOwnerCallable(invitationFormSchema.shape, (parameters, caller) =>
-      inviteMember(parameters, { ...caller, mailTransport }),
+      inviteMember(parameters, { ...caller, mailTransport, appDownloadUrl }),
     ),
     revokeInvite: defineOwnerCallable({ email: emailInputSchema }, deleteInvitation),
     updateMember: defineOwnerCallable({ ...accessFormSchema.shape, userId: idSchema }, updateMember),

@@ -6,7 +6,7 @@ const SUMMARY_BY_ROLE = {
   limited: 'You’ll see the horses shared with you and the tasks assigned to you, and can add notes.',
 };
 
-export function buildInvitationMail({ email, role, stableName, inviterName }) {
+export function buildInvitationMail({ email, role, stableName, inviterName, appDownloadUrl }) {
   return {
     to: email,
     subject: `${inviterName} invited you to ${stableName} on Forelock`,
@@ -21,6 +21,7 @@ export function buildInvitationMail({ email, role, stableName, inviterName }) {
         `Sign in or create an account with ${email}`,
         'Verify your address if you’re asked to, then tap Accept.',
       ],
+      link: appDownloadUrl && { title: 'Get Forelock', url: appDownloadUrl },
       footer: `This invitation expires in ${INVITATION_LIFETIME_DAYS} days. If you weren’t expecting it, you can ignore this email.`,
     }),
   };

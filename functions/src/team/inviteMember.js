@@ -51,12 +51,15 @@ function storeInvitation({ stableId, email, access, userId }) {
 }
 
 /** Creates or renews the invitation of `email`. It stays valid when the mail fails. */
-export async function inviteMember({ stableId, email, role, sharedHorseIds }, { userId, mailTransport }) {
+export async function inviteMember(
+  { stableId, email, role, sharedHorseIds },
+  { userId, mailTransport, appDownloadUrl },
+) {
   await rejectExistingMember({ stableId, email });
   const access = await resolveAccess({ stableId, role, sharedHorseIds });
   const names = await storeInvitation({ stableId, email, access, userId });
   try {
-    await mailTransport.sendMail(buildInvitationMail({ ...names, email, role }));
+    await mailTransport.sendMail(buildInvitationMail({ ...names, email, role, appDownloadUrl }));
     return { isMailSent: true };
   } catch (error) {
     warn(`Invitation mail for stableId ${stableId} failed: ${error.message}`);
