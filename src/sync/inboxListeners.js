@@ -1,6 +1,6 @@
 import { buildReadMarkerDeltaQuery } from '../domain/chat/queries';
 import { buildLatestNotificationsQuery } from '../domain/notifications/queries';
-import { evictOrphanedMessages } from '../store/chat/messageCache';
+import { evictOrphanedThreads } from '../store/chat/messageCache';
 import { receiveReadMarkers, sendReadMarker } from '../store/chat/readMarkers';
 import { selectNextOutboxId, selectReadMarkerCursor, selectUnsentReadMarker } from '../store/chat/selectors';
 import { deliverMessage } from '../store/chat/thunks';
@@ -56,7 +56,7 @@ export function startInboxListeners(context) {
   const { store } = context;
   return combineStops([
     startThreadListener(context),
-    watchState(store, selectHorsesCursor, () => store.dispatch(evictOrphanedMessages())),
+    watchState(store, selectHorsesCursor, () => store.dispatch(evictOrphanedThreads())),
     watchState(store, selectMemberships, () => listenToNotifications(context)),
     watchState(store, selectMemberships, () => listenToReadMarkers(context)),
     watchState(store, selectIsPushGranted, () => listenToPushToken(context)),

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openHorse, openMemoryApp, pickDate, pressControl } from '../support/app';
+import { fillField, openHorse, openMemoryApp, pickDate, pressButtons, pressControl } from '../support/app';
 import { buildBreedingCycle, buildBreedingEvent, buildEmbryo, buildHorse } from '../support/factories';
 import { createMemoryStable } from '../support/memoryStable';
 import { setPhoneTime } from '../support/phoneClock';
@@ -49,9 +49,7 @@ async function waitForRecords(stable, collection, count) {
 describe('New Cycle', () => {
   async function chooseBella(records) {
     const stable = await openApp(records);
-    for (const name of ['Breeding', 'New cycle', 'Mare']) {
-      await pressControl(name);
-    }
+    await pressButtons(['Breeding', 'New cycle', 'Mare']);
     await pressControl('Bella', 'radio');
     return stable;
   }
@@ -113,9 +111,7 @@ describe('Cycle Detail', () => {
   test('a mare that did not take is closed by hand', async () => {
     await openCycle(buildInseminatedMare('2026-12-20'));
 
-    for (const name of ['Cycle options', 'Close this cycle', 'Close cycle']) {
-      await pressControl(name);
-    }
+    await pressButtons(['Cycle options', 'Close this cycle', 'Close cycle']);
 
     expect(await screen.findByText('Closed')).toBeOnTheScreen();
   });
@@ -134,9 +130,7 @@ describe('Cycle Detail', () => {
   test('undoing a confirmation reopens the cycle', async () => {
     await openCycle(buildInseminatedMare('2026-12-20'));
 
-    for (const name of ['Confirm in foal', 'Save', 'Cycle options', 'Undo latest event', 'Undo event']) {
-      await pressControl(name);
-    }
+    await pressButtons(['Confirm in foal', 'Save', 'Cycle options', 'Undo latest event', 'Undo event']);
 
     expect(await screen.findByText('Open')).toBeOnTheScreen();
   });
@@ -155,18 +149,31 @@ describe('Cycle Detail', () => {
     });
   });
 
-  test('a flush records labelled embryos and closes the donor’s cycle', async () => {
+  test('a flush records labelled embryos', async () => {
     const stable = await openCycle(buildInseminatedMare('2027-01-02'));
 
-    for (const name of ['Add event', 'Embryo flushed', 'Add an embryo', 'Add an embryo', 'Save']) {
-      await pressControl(name);
-    }
+    await pressButtons(['Add event', 'Embryo flushed', 'Add an embryo', 'Save']);
 
     expect(await waitForRecords(stable, 'embryos', 2)).toMatchObject([
       { label: 'B-27-1', donorMareId: 'bella', sireId: 'gatsby', ageDays: 7, status: 'stored' },
       { label: 'B-27-2' },
     ]);
-    expect(stable.getRecord('breedingCycles', 'cycle').status).toBe('closed');
+  });
+
+  test('a flush can have no embryo', async () => {
+    await openCycle(buildInseminatedMare('2027-01-02'));
+
+    await pressButtons(['Add event', 'Embryo flushed', 'Remove embryo 1', 'Save']);
+
+    expect(await screen.findByText('Day 7 · No embryos')).toBeOnTheScreen();
+  });
+
+  test('a flush closes the donor’s cycle', async () => {
+    await openCycle(buildInseminatedMare('2027-01-02'));
+
+    await pressButtons(['Add event', 'Embryo flushed', 'Save']);
+
+    expect(await screen.findByText('Closed')).toBeOnTheScreen();
   });
 
   test('the foal of a transfer has the donor as its dam', async () => {
@@ -182,9 +189,7 @@ describe('Cycle Detail', () => {
       embryos: [buildEmbryo({ id: 'embryo', status: 'transferred' })],
     });
 
-    for (const name of ['Record foaling', 'Save', 'Add the foal']) {
-      await pressControl(name);
-    }
+    await pressButtons(['Record foaling', 'Save', 'Add the foal']);
     await fillField('Name', 'Juniper');
     await pressControl('Mare', 'radio');
     await pressControl('Save');

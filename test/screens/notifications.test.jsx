@@ -54,6 +54,24 @@ test('a tapped push opens the task of a limited member', async () => {
   expect(await screen.findByText('Bring the scanner')).toBeOnTheScreen();
 });
 
+test('a tapped push waits for a task that has not synced', async () => {
+  const device = await openMemoryApp(stable);
+  await screen.findByText('My tasks');
+  await device.setOnline(false);
+
+  device.services.push.tapPush(buildTarget({ type: 'task', recordId: 'scan' }));
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('a tapped push reports a task that the server does not have', async () => {
+  const { services } = await openMemoryApp(stable);
+
+  services.push.tapPush(buildTarget({ type: 'task', recordId: 'scan' }));
+
+  expect(await screen.findByText('This task is no longer here')).toBeOnTheScreen();
+});
+
 test.each(['hilltop', 'valley'])(
   'a push that launches the app opens its thread in the stable %s',
   async (stableId) => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as amount from '../../src/domain/nutrition/amount';
-import { fillField, openHorse, openMemoryApp, openTab, pressControl } from '../support/app';
+import { fillField, openHorse, openMemoryApp, openTab, pressButtons, pressControl } from '../support/app';
 import { buildFeedLog, buildFeedPlanItem, buildHorse } from '../support/factories';
 import { createMemoryStable } from '../support/memoryStable';
 import { setPhoneTime } from '../support/phoneClock';
@@ -167,9 +167,7 @@ describe('the plan', () => {
 
   test('medication is rejected for several horses at once', async () => {
     await openPlan([bute]);
-    for (const name of ['Add to the plan', 'Horses', 'Select all', 'Done', 'Morning']) {
-      await pressControl(name);
-    }
+    await pressButtons(['Add to the plan', 'Horses', 'Select all', 'Done', 'Morning']);
 
     await fillField('Product', 'bu');
     await pressControl('Use Bute');
@@ -182,9 +180,7 @@ describe('the plan', () => {
   test('removing the only item empties its cell', async () => {
     await openPlan([oats]);
 
-    for (const name of [/^Bella, Morning/, /^1.5 kg Oats/, 'Remove from the plan', 'Remove']) {
-      await pressControl(name);
-    }
+    await pressButtons([/^Bella, Morning/, /^1.5 kg Oats/, 'Remove from the plan', 'Remove']);
 
     expect(await screen.findByRole('button', { name: 'Bella, Morning: add feed' })).toBeOnTheScreen();
   });
@@ -192,16 +188,14 @@ describe('the plan', () => {
   test('a plan is copied to other horses', async () => {
     await openPlan([oats, bute]);
 
-    for (const name of [
+    await pressButtons([
       /^Bella, Morning/,
       /^Copy the whole plan/,
       'Copy to',
       'Select all',
       'Done',
       'Copy plan',
-    ]) {
-      await pressControl(name);
-    }
+    ]);
 
     expect(await screen.findByRole('button', { name: 'Casimir, Morning: 1.5 kg Oats' })).toBeOnTheScreen();
   });

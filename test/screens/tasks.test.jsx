@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import * as taskSummary from '../../src/components/tasks/useTaskSummary';
 import { DAY_MS } from '../../src/domain/time/calendar';
-import { fillField, openHorse, openTab, pickDate, pressControl } from '../support/app';
+import { fillField, openHorse, openTab, pickDate, pressButtons, pressControl } from '../support/app';
 import { buildNote, buildTask } from '../support/factories';
 import { setPhoneTime } from '../support/phoneClock';
 import { getDue, NOW, openTaskApp } from '../support/taskApp';
@@ -178,9 +178,7 @@ describe('Task Edit', () => {
   test('Select all leaves a breeding-only mare out of training', async () => {
     const stable = await openNewTask();
 
-    for (const name of ['Training', 'Horses', 'Select all', 'Done', 'Save']) {
-      await pressControl(name);
-    }
+    await pressButtons(['Training', 'Horses', 'Select all', 'Done', 'Save']);
 
     expect((await waitForTask(stable)).horseIds).toEqual(['casimir']);
   });

@@ -20,6 +20,13 @@ export async function pressControl(name, role = 'button') {
   });
 }
 
+/** Presses the buttons named `names`, in order. */
+export async function pressButtons(names) {
+  for (const buttonName of names) {
+    await pressControl(buttonName);
+  }
+}
+
 export function openTab(name) {
   return pressControl(new RegExp(`^${name}`), 'tab');
 }

@@ -59,6 +59,21 @@ describe('one active cycle', () => {
     ]);
   });
 
+  test('the scans of a cycle that is rolled back are not created', async () => {
+    const tove = await startMemoryClient(stable, 'tove');
+
+    await sendOfflineEdits([tom, tove], ({ dispatch, select }) => {
+      const hazelCycleId = dispatch(startCycle({ ...CYCLE_FIELDS, mareId: 'hazel' }));
+      dispatch(
+        addBreedingEvent({ cycleId: hazelCycleId, fields: { type: 'insemination', date: '2027-01-08' } }),
+      );
+      const details = select(selectCycleDetails, hazelCycleId);
+      dispatch(scheduleFollowUps({ cycle: details.cycle, followUps: listFollowUps(details).slice(0, 1) }));
+    });
+
+    expect(stable.listRecords('tasks')).toHaveLength(1);
+  });
+
   test('a cycle that is closed offline releases the lock for the next', async () => {
     await sendOfflineEdits([tom], ({ dispatch }) =>
       [closeCycle(cycleId), startCycle(CYCLE_FIELDS)].forEach(dispatch),
@@ -143,7 +158,9 @@ describe('embryos', () => {
 describe('a scheduled scan', () => {
   beforeEach(() => {
     addEvent('insemination');
-    tom.dispatch(scheduleFollowUps({ mareId: 'bella', followUps: listFollowUps(getDetails()).slice(0, 1) }));
+    tom.dispatch(
+      scheduleFollowUps({ cycle: getDetails().cycle, followUps: listFollowUps(getDetails()).slice(0, 1) }),
+    );
   });
 
   test('moves with a corrected insemination date', async () => {

@@ -1,6 +1,13 @@
+import { EMPTY_DRAFT } from '../../src/domain/chat/drafts';
 import { DAY_MS } from '../../src/domain/time/calendar';
 import { evictEarlierMessages, loadEarlierMessages } from '../../src/store/chat/messageCache';
-import { selectChannelCursor, selectMessages, selectOutbox } from '../../src/store/chat/selectors';
+import {
+  selectChannelCursor,
+  selectDraft,
+  selectMessages,
+  selectOutbox,
+} from '../../src/store/chat/selectors';
+import { saveDraft } from '../../src/store/chat/thunks';
 import { selectHorse } from '../../src/store/horses/selectors';
 import { openThread } from '../../src/store/slices/routing';
 import { buildMessageSeries, openChannel, sendText, waitForTexts } from '../support/chat';
@@ -153,4 +160,17 @@ test('the cached thread of a deleted horse is evicted', async () => {
 
   await client.waitForState((state) => !selectHorse(state, 'bella'));
   expect(client.select(selectMessages, 'horse:bella')).toEqual([]);
+});
+
+test('the draft for a deleted horse is evicted', async () => {
+  const stable = createMemoryStable({ horses: [buildHorse()] });
+  const client = await startMemoryClient(stable);
+  client.dispatch(
+    saveDraft({ stableId: 'hilltop', channel: 'horse:bella', draft: { ...EMPTY_DRAFT, text: 'Hello' } }),
+  );
+
+  stable.updateRecord('horses', 'bella', { deleted: true });
+  await client.waitForState((state) => !selectHorse(state, 'bella'));
+
+  expect(client.select(selectDraft, 'horse:bella')).toBeUndefined();
 });

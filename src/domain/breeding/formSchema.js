@@ -76,7 +76,7 @@ export function toEventFormValues(event) {
   return {
     date: event.date,
     notes: event.notes ?? '',
-    embryos: [],
+    embryos: event.embryos ?? [],
     ageDays: DEFAULT_EMBRYO_AGE_DAYS,
     isClosingCycle: true,
   };

@@ -5,7 +5,10 @@ import { rebaseChange } from './rebaseChange';
 /** True when `change` edits or deletes the record that `conflict` is about. */
 export function isConflictingChange(change, conflict) {
   return (
-    change.collection === conflict.collection && change.id === conflict.serverRecord.id && !isCreate(change)
+    change.collection === conflict.collection &&
+    change.id === conflict.serverRecord.id &&
+    !isCreate(change) &&
+    !change.isPrecondition
   );
 }
 

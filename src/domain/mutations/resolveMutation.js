@@ -36,6 +36,9 @@ function resolveChange(change, serverRecord, mutationId) {
   if (isCreate(change)) {
     return resolveCreate(change, serverRecord);
   }
+  if (change.isPrecondition) {
+    return isLiveRecord(serverRecord) ? 'skip' : 'missing';
+  }
   if (!isLiveRecord(serverRecord)) {
     return isDelete(change) || isReorder(change) || change.isOptional ? 'skip' : 'missing';
   }

@@ -28,6 +28,11 @@ export function buildDelete(collection, baseRecord) {
   return buildUpdate(collection, baseRecord, { deleted: true });
 }
 
+/** Returns a change that writes nothing, and rejects its mutation unless the server has `record`. */
+export function buildPrecondition(collection, record) {
+  return { ...buildUpdate(collection, record, {}), isPrecondition: true };
+}
+
 /** An optional change is skipped without a prompt if someone else has changed or deleted its record. */
 export function markOptional(change) {
   return { ...change, isOptional: true };
@@ -42,7 +47,7 @@ export function isDelete(change) {
 }
 
 export function isEmptyChange(change) {
-  return Object.keys(change.changedFields).length === 0;
+  return !change.isPrecondition && Object.keys(change.changedFields).length === 0;
 }
 
 /** Returns the record as the author of `change` intended it. */

@@ -1,6 +1,6 @@
 // The scans and the flush of a cycle, as tasks on the Task Board.
 import { listFollowUps } from '../../domain/breeding/gestation';
-import { buildDelete, markOptional } from '../../domain/records/changes';
+import { buildDelete, buildPrecondition, markOptional } from '../../domain/records/changes';
 import { getDueDate, getDueTime, toDueFields } from '../../domain/tasks/dueDates';
 import { canEditTask } from '../../domain/tasks/permissions';
 import { getToday } from '../../domain/time/calendar';
@@ -22,11 +22,14 @@ function buildFollowUpCreate(state, { followUp, mareId, replacedTask = {} }) {
   });
 }
 
-export function scheduleFollowUps({ mareId, followUps }) {
+export function scheduleFollowUps({ cycle, followUps }) {
   return (dispatch, getState) => {
     const edits = followUps.map((followUp) => ({
       label: `Add ${followUp.title}`,
-      changes: [buildFollowUpCreate(getState(), { followUp, mareId })],
+      changes: [
+        buildFollowUpCreate(getState(), { followUp, mareId: cycle.mareId }),
+        buildPrecondition('breedingCycles', cycle),
+      ],
     }));
     dispatch(saveEdits(edits));
   };

@@ -1,11 +1,14 @@
 // The cached messages of a channel are contiguous: they end at its cursor and have no gap.
+import { getChannelHorseId } from '../../domain/chat/channels';
+import { EMPTY_DRAFT } from '../../domain/chat/drafts';
 import { buildEarlierMessagesQuery, MESSAGE_PAGE_SIZE } from '../../domain/chat/queries';
 import { parseRecords } from '../../domain/records/records';
 import { selectConfirmedRecord, selectCursor, selectRecordOrTombstone } from '../records/selectors';
 import { pruneRecords } from '../records/thunks';
 import { selectOpenMembership, selectStableId } from '../session/selectors';
+import { setDraft } from '../slices/inbox';
 import { receiveRecords } from '../slices/records';
-import { selectChannelCursor, selectMessages } from './selectors';
+import { selectChannelCursor, selectDrafts, selectMessages } from './selectors';
 
 /** Stores `records`, evicts `removedIds` and updates the cursor of `channel` in one action. */
 export function receiveMessages({ stableId, channel, records, removedIds, cursorFields }) {
@@ -58,10 +61,17 @@ export function evictEarlierMessages({ stableId, channel }) {
   };
 }
 
-/** Only an open thread has a listener, so the tombstones of a deleted horse's messages never arrive. */
-export function evictOrphanedMessages() {
+/** Evicts the messages and drafts of deleted horses. Only an open thread would receive the tombstones. */
+export function evictOrphanedThreads() {
   return (dispatch, getState) => {
-    const isHorseDeleted = (horseId) => selectConfirmedRecord(getState(), 'horses', horseId)?.deleted;
-    dispatch(pruneRecords('messages', ({ horseId }) => !horseId || !isHorseDeleted(horseId)));
+    const isHorseDeleted = (horseId) =>
+      horseId && selectConfirmedRecord(getState(), 'horses', horseId)?.deleted;
+    dispatch(pruneRecords('messages', ({ horseId }) => !isHorseDeleted(horseId)));
+
+    const orphanedDrafts = Object.values(selectDrafts(getState())).filter(
+      ({ stableId, channel }) =>
+        stableId === selectStableId(getState()) && isHorseDeleted(getChannelHorseId(channel)),
+    );
+    orphanedDrafts.forEach((entry) => dispatch(setDraft({ ...entry, draft: EMPTY_DRAFT })));
   };
 }

@@ -25,7 +25,8 @@ const selectJoinedAt = (state) => selectMember(state, selectUserId(state))?.join
 
 export const selectReadMarkerCursor = (state) => state.inbox.readMarkerCursor;
 export const selectOutbox = (state) => state.inbox.outbox;
-export const selectDraft = (state, channel) => state.inbox.drafts[selectChannelKey(state, channel)]?.draft;
+export const selectDrafts = (state) => state.inbox.drafts;
+export const selectDraft = (state, channel) => selectDrafts(state)[selectChannelKey(state, channel)]?.draft;
 
 /** Returns the `channels` record of `channel`, or undefined if it has no message. */
 export const selectChannelSummary = (state, channel) => selectRecord(state, 'channels', channel);

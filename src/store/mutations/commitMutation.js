@@ -6,6 +6,7 @@ import { getRecordPath } from '../../domain/records/paths';
 import { buildNextVersion, parseRecord } from '../../domain/records/records';
 
 const DELETED_REASON = 'Someone deleted this before your change was sent.';
+const PRECONDITION_REASON = 'What this belongs to wasn’t saved, or has been deleted.';
 const DENIED_REASON = 'You don’t have permission to make this change, or it’s no longer allowed.';
 const DENIAL_CODES = ['permission-denied', 'invalid-argument'];
 
@@ -49,8 +50,10 @@ async function applyMutation({ transaction, mutation, userId, readRecord }) {
   const resolutions = resolveMutation(mutation, serverRecords);
   const filterByAction = (action) => resolutions.filter((resolution) => resolution.action === action);
 
-  if (filterByAction('missing').length > 0) {
-    return { status: 'rejected', reason: DELETED_REASON, results: listResults(resolutions) };
+  const [missing] = filterByAction('missing');
+  if (missing) {
+    const reason = missing.change.isPrecondition ? PRECONDITION_REASON : DELETED_REASON;
+    return { status: 'rejected', reason, results: listResults(resolutions) };
   }
   const [conflicting] = filterByAction('conflict');
   if (conflicting) {

@@ -16,13 +16,13 @@ const STYLE_BY_KIND = {
   flush: { title: 'Flush, if she’s a donor', icon: 'test-tube', tone: 'accent' },
 };
 
-function SuggestionRow({ kind, followUps, mareId, today }) {
+function SuggestionRow({ kind, followUps, cycle, today }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const { title, icon, tone } = STYLE_BY_KIND[kind];
 
   function scheduleTasks() {
-    dispatch(scheduleFollowUps({ mareId, followUps }));
+    dispatch(scheduleFollowUps({ cycle, followUps }));
     showToast({ message: 'Added to the Task Board' });
   }
 
@@ -65,13 +65,7 @@ export function FollowUpSection({ details }) {
           <VisitRow key={task.id} task={task} />
         ))}
         {[...groupByKey(unscheduled, ({ kind }) => kind)].map(([kind, group]) => (
-          <SuggestionRow
-            key={kind}
-            kind={kind}
-            followUps={group}
-            mareId={details.cycle.mareId}
-            today={today}
-          />
+          <SuggestionRow key={kind} kind={kind} followUps={group} cycle={details.cycle} today={today} />
         ))}
       </CardList>
     </Section>

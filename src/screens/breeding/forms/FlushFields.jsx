@@ -1,27 +1,26 @@
 import { useFieldArray, useFormContext } from 'react-hook-form';
-import { useSelector } from 'react-redux';
 import { Button, FormCard, IconButton, SwitchField, Text, TextField } from '../../../components/ui';
 import { suggestEmbryoLabel } from '../../../domain/breeding/embryoLabels';
 import { MAX_FLUSH_EMBRYO_COUNT } from '../../../domain/breeding/formSchema';
-import { selectEmbryos } from '../../../store/breeding/selectors';
 import { EmbryoAgeField } from './EmbryoAgeField';
 
-export function FlushFields({ donorName }) {
+export function FlushFields({ donorName, usedLabels }) {
   const { getValues } = useFormContext();
   const { fields, append, remove } = useFieldArray({ name: 'embryos' });
-  const existingEmbryos = useSelector(selectEmbryos);
 
   function addEmbryo() {
-    const usedLabels = [...existingEmbryos, ...getValues('embryos')].map(({ label }) => label);
-    append(
-      { label: suggestEmbryoLabel({ donorName, date: getValues('date'), usedLabels }) },
-      { shouldFocus: false },
-    );
+    const enteredLabels = getValues('embryos').map(({ label }) => label);
+    const label = suggestEmbryoLabel({
+      donorName,
+      date: getValues('date'),
+      usedLabels: [...usedLabels, ...enteredLabels],
+    });
+    append({ label }, { shouldFocus: false });
   }
 
   return (
     <FormCard title="Embryos recovered">
-      {fields.length === 0 && <Text color="textMuted">None. Add each embryo that the flush produced.</Text>}
+      {fields.length === 0 && <Text color="textMuted">The flush produced none.</Text>}
       {fields.map(({ id }, index) => (
         <TextField
           key={id}

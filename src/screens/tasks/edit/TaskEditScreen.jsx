@@ -1,11 +1,27 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MissingRecordScreen } from '../../../components/sync/MissingRecordScreen';
+import { buildCollectionQuery } from '../../../domain/records/queries';
 import { canEditTask } from '../../../domain/tasks/permissions';
+import { isStaff } from '../../../domain/team/roles';
+import { useFetchedRecords } from '../../../hooks/useFetchedRecords';
+import { selectRecordOrTombstone } from '../../../store/records/selectors';
 import { selectMembership } from '../../../store/session/selectors';
 import { selectTask } from '../../../store/tasks/selectors';
 import { TaskDetail } from './TaskDetail';
 import { TaskForm } from './TaskForm';
+
+/** A push can open a task that has not synced yet, so it is missing only once the server has said so. */
+function MissingTaskScreen({ taskId, membership }) {
+  const isDeleted = useSelector((state) => Boolean(selectRecordOrTombstone(state, 'tasks', taskId)));
+  const query = useMemo(() => {
+    const filter = isStaff(membership) ? ['id', '==', taskId] : ['assigneeId', '==', membership.userId];
+    return buildCollectionQuery({ stableId: membership.stableId, collection: 'tasks', filter });
+  }, [membership, taskId]);
+  const { status } = useFetchedRecords('tasks', isDeleted ? null : query);
+
+  return <MissingRecordScreen recordName="task" isLoading={status !== 'loaded'} />;
+}
 
 /** The form for a new task or one that the user may edit, and a read-only view of any other. */
 export function TaskEditScreen({ route }) {
@@ -23,5 +39,5 @@ export function TaskEditScreen({ route }) {
   if (isFormOpen) {
     return <TaskForm task={task} initialFields={initialFields} />;
   }
-  return task ? <TaskDetail task={task} /> : <MissingRecordScreen recordName="task" />;
+  return task ? <TaskDetail task={task} /> : <MissingTaskScreen taskId={taskId} membership={membership} />;
 }
