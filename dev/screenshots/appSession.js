@@ -1,6 +1,6 @@
 import { LISTENED_COLLECTION_NAMES } from '../../src/domain/records/collections';
 import backendConfig from '../backendConfig.json';
-import { createAppDriver } from './appDriver';
+import { runSteps, signIn } from './steps';
 
 export const VIEWPORTS = {
   phone: { size: { width: 390, height: 844 }, insets: { top: 50, bottom: 30 } },
@@ -35,7 +35,7 @@ function trackRequests(page) {
   };
 }
 
-/** Opens the preview in a new browser context. The driver also has `setViewport` and `waitForRequests`. */
+/** Opens the preview in a new browser context. Returns `{ page, setViewport, waitForRequests }`. */
 export async function openApp(browser, { storageState, isFirestoreStalled } = {}) {
   const context = await browser.newContext({
     storageState,
@@ -62,7 +62,7 @@ export async function openApp(browser, { storageState, isFirestoreStalled } = {}
 
   await setViewport(VIEWPORTS.phone);
   await page.goto(`http://localhost:${backendConfig.ports.preview}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
-  return { ...createAppDriver(page), setViewport, waitForRequests };
+  return { page, setViewport, waitForRequests };
 }
 
 function hasStoredCursors(cursorCount) {
@@ -77,9 +77,7 @@ function hasStoredCursors(cursorCount) {
 export async function getStorageState(browser, account) {
   if (!storageStatesByEmail.has(account.email)) {
     const app = await openApp(browser);
-    await app.fillField('Email', account.email);
-    await app.fillField('Password', account.password);
-    await app.press('Sign in');
+    await runSteps(app.page, signIn(account));
     await app.page.waitForFunction(hasStoredCursors, LISTENED_COLLECTION_NAMES.length);
     storageStatesByEmail.set(account.email, await app.page.context().storageState());
     await app.page.context().close();

@@ -1,6 +1,7 @@
 import { getStorageState, openApp, removeCache, VIEWPORTS } from './appSession';
 import { listControlProblems } from './controlProblems';
 import { doubleTextSize } from './largeText';
+import { runSteps } from './steps';
 
 const SETTLE_DELAY_MS = 450;
 
@@ -15,9 +16,7 @@ const MAIN_STATE_VARIANTS = [
   { suffix: 'large-text', colorScheme: 'light', viewport: VIEWPORTS.phone, hasLargeText: true },
 ];
 
-async function openScene({ browser, demo, scene }) {
-  const { getAccount = ({ accounts }) => accounts.owner, isFirstLoad } = scene;
-  const account = await getAccount(demo);
+async function openScene({ browser, account, isFirstLoad }) {
   const storageState = account ? await getStorageState(browser, account) : undefined;
   return isFirstLoad
     ? openApp(browser, { storageState: removeCache(storageState), isFirestoreStalled: true })
@@ -26,7 +25,7 @@ async function openScene({ browser, demo, scene }) {
 
 async function printPageErrors(page, sceneName) {
   const consoleErrors = (await page.consoleMessages())
-    .filter((message) => message.type() === 'error')
+    .filter((message) => ['error', 'warning'].includes(message.type()))
     .map((message) => message.text());
   const messages = [...(await page.pageErrors()).map(String), ...consoleErrors];
   // Offline and invalid-input scenes make requests fail on purpose.
@@ -37,10 +36,11 @@ async function printPageErrors(page, sceneName) {
 
 /** Runs `scene` and returns the paths of its screenshots. */
 export async function captureScene({ browser, demo, scene }) {
-  const app = await openScene({ browser, demo, scene });
+  const account = scene.getAccount ? await scene.getAccount(demo) : demo.accounts.owner;
+  const app = await openScene({ browser, account, isFirstLoad: scene.isFirstLoad });
   const imagePaths = [];
   try {
-    await scene.runSteps(app, demo);
+    await runSteps(app.page, scene.steps, { ...demo, account });
     await app.waitForRequests();
     for (const { suffix, colorScheme, viewport, hasLargeText } of scene.isMainState
       ? MAIN_STATE_VARIANTS

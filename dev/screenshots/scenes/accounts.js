@@ -1,63 +1,70 @@
 import { seedAccount } from '../../seed/emulatorAdmin';
-import { pressAll } from '../pressAll';
+import { getNoAccount, getVet } from '../sceneAccounts';
+import {
+  deferSteps,
+  fillField,
+  scrollToText,
+  setOffline,
+  signIn,
+  stallRequests,
+  waitForText,
+} from '../steps';
+
+const STALLED_SIGN_IN = [stallRequests(/\/Listen\//), deferSteps(({ accounts }) => signIn(accounts.owner))];
 
 export const ACCOUNT_SCENES = [
-  {
-    name: 'accounts/sign-in',
-    isMainState: true,
-    getAccount: () => null,
-    runSteps: (app) => app.waitForText('Sign in'),
-  },
+  { name: 'accounts/sign-in', isMainState: true, getAccount: getNoAccount, steps: [waitForText('Sign in')] },
   {
     name: 'accounts/sign-in-error',
-    getAccount: () => null,
-    async runSteps(app) {
-      await app.fillField('Email', 'anna@hilltop.example');
-      await app.fillField('Password', 'not-the-password');
-      await app.press('Sign in');
-      await app.waitForText('don’t match');
-    },
+    getAccount: getNoAccount,
+    steps: [
+      signIn({ email: 'anna@hilltop.example', password: 'not-the-password' }),
+      waitForText('don’t match'),
+    ],
   },
-  { name: 'accounts/sign-up', getAccount: () => null, runSteps: (app) => app.press('Create an account') },
+  { name: 'accounts/sign-up', isMainState: true, getAccount: getNoAccount, steps: ['Create an account'] },
+  { name: 'accounts/sign-up-invalid', getAccount: getNoAccount, steps: ['Create an account', 'Sign up'] },
+  {
+    name: 'accounts/password-reset',
+    isMainState: true,
+    getAccount: getNoAccount,
+    steps: [
+      fillField('Email', 'nobody@hilltop.example'),
+      'Forgot password?',
+      'Send reset link',
+      waitForText('on its way'),
+    ],
+  },
+  {
+    name: 'accounts/loading',
+    getAccount: getNoAccount,
+    steps: [STALLED_SIGN_IN, (page) => page.getByLabel('Opening your stable').waitFor()],
+  },
+  {
+    name: 'accounts/loading-slow',
+    getAccount: getNoAccount,
+    steps: [STALLED_SIGN_IN, waitForText('Waiting for a connection')],
+  },
   {
     name: 'accounts/create-stable',
     isMainState: true,
     getAccount: () => seedAccount(),
-    runSteps: (app) => app.waitForText('Create your stable'),
+    steps: [waitForText('Create your stable')],
   },
-  { name: 'accounts/time-zone', getAccount: () => seedAccount(), runSteps: (app) => app.press('Time zone') },
-  {
-    name: 'accounts/password-reset',
-    getAccount: () => null,
-    async runSteps(app) {
-      await app.fillField('Email', 'nobody@hilltop.example');
-      await pressAll(app, ['Forgot password?', 'Send reset link']);
-      await app.waitForText('on its way');
-    },
-  },
-  { name: 'settings/main', isMainState: true, runSteps: (app) => app.press('Settings') },
-  {
-    name: 'settings/as-vet',
-    getAccount: ({ accounts }) => accounts.vet,
-    async runSteps(app) {
-      await app.press('Settings');
-      await app.scrollToText('Sign out');
-    },
-  },
-  { name: 'settings/profile', runSteps: (app) => pressAll(app, ['Settings', 'Edit profile']) },
-  {
-    name: 'settings/stable-offline',
-    async runSteps(app) {
-      await pressAll(app, ['Settings', 'Name and time zone']);
-      await app.setOffline(true);
-    },
-  },
-  { name: 'settings/delete-stable', runSteps: (app) => pressAll(app, ['Settings', 'Delete stable']) },
-  { name: 'settings/delete-account-owner', runSteps: (app) => pressAll(app, ['Settings', 'Delete account']) },
+  { name: 'accounts/time-zone', getAccount: () => seedAccount(), steps: ['Time zone'] },
+
+  { name: 'settings/main', isMainState: true, steps: ['Settings'] },
+  { name: 'settings/as-vet', getAccount: getVet, steps: ['Settings', scrollToText('Sign out')] },
+  { name: 'settings/profile', isMainState: true, steps: ['Settings', 'Edit profile'] },
+  { name: 'settings/add-stable', isMainState: true, steps: ['Settings', 'Create another stable'] },
+  { name: 'settings/stable-offline', steps: ['Settings', 'Name and time zone', setOffline()] },
+  { name: 'settings/delete-stable', isMainState: true, steps: ['Settings', 'Delete stable'] },
+  { name: 'settings/delete-account-owner', steps: ['Settings', 'Delete account'] },
   {
     name: 'settings/delete-account',
-    getAccount: ({ accounts }) => accounts.vet,
-    runSteps: (app) => pressAll(app, ['Settings', 'Delete account']),
+    isMainState: true,
+    getAccount: getVet,
+    steps: ['Settings', 'Delete account'],
   },
-  { name: 'settings/sign-out', runSteps: (app) => pressAll(app, ['Settings', 'Sign out']) },
+  { name: 'settings/sign-out', steps: ['Settings', 'Sign out'] },
 ];

@@ -1,42 +1,36 @@
-import { seedStable } from '../../seed/emulatorAdmin';
-import { buildControlScene } from '../controlScene';
-import { openHorse } from '../steps';
+import { getVet, seedOwner } from '../sceneAccounts';
+import { openHorse, pressRadio, setOffline } from '../steps';
 
-const EMBRYOS = ['Embryos', 'radio'];
-const NEW_STABLE = { getAccount: async () => (await seedStable()).owner };
-
-const buildScene = (...parameters) => buildControlScene((app) => app.press('Breeding'), ...parameters);
+const EMBRYO_LIST = ['Breeding', pressRadio('Embryos')];
+const STORED_EMBRYO = [EMBRYO_LIST, /B-\d\d-2/];
+const OPEN_CYCLE = ['Breeding', /Isolde.*Open/];
 
 export const BREEDING_SCENES = [
-  buildScene('breeding/mares', [], { isMainState: true }),
-  buildScene('breeding/first-load', [], { isFirstLoad: true }),
-  buildScene('breeding/empty', [], NEW_STABLE),
-  buildScene('breeding/cycle-transfer', [/Hazel.*In foal/], { isMainState: true }),
-  buildScene('breeding/cycle-open', [/Isolde.*Open/]),
-  buildScene('breeding/cycle-foaled', [/^Past/, /Isolde.*Foaled/]),
-  buildScene('breeding/cycle-read-only', [/^Past/, /Bella.*Closed/], {
-    getAccount: ({ accounts }) => accounts.vet,
-  }),
-  buildScene('breeding/cycle-menu', [/Isolde.*Open/, 'Cycle options']),
-  buildScene('breeding/flush', [
-    /Isolde.*Open/,
-    'Add event',
-    'Embryo flushed',
-    'Add an embryo',
-    'Add an embryo',
-  ]),
-  buildScene('breeding/second-cycle', ['New cycle', 'Mare', ['Isolde', 'radio'], 'Save']),
-  buildScene('breeding/embryos', [EMBRYOS]),
-  buildScene('breeding/embryos-empty', [EMBRYOS], NEW_STABLE),
-  buildScene('breeding/embryo', [EMBRYOS, /B-\d\d-2/]),
-  buildScene('breeding/embryo-bought', [EMBRYOS, 'Add a bought embryo', 'Save']),
-  buildScene('breeding/recipient', [EMBRYOS, /B-\d\d-2/, 'Start cycle from embryo']),
-  buildScene('breeding/transfer', [
-    EMBRYOS,
-    /B-\d\d-2/,
-    'Start cycle from embryo',
-    ['Ember', 'radio'],
-    'Embryo transfer',
-  ]),
-  { name: 'breeding/horse-tab', runSteps: (app) => openHorse(app, 'Bella', 'Breeding') },
+  { name: 'breeding/mares', isMainState: true, steps: ['Breeding'] },
+  { name: 'breeding/first-load', isFirstLoad: true, steps: ['Breeding'] },
+  { name: 'breeding/empty', getAccount: seedOwner, steps: ['Breeding'] },
+  { name: 'breeding/cycle-transfer', isMainState: true, steps: ['Breeding', /Hazel.*In foal/] },
+  { name: 'breeding/cycle-open', steps: [OPEN_CYCLE] },
+  { name: 'breeding/cycle-queued', steps: [OPEN_CYCLE, setOffline(), 'Confirm in foal', 'Save'] },
+  { name: 'breeding/cycle-foaled', steps: ['Breeding', /^Past/, /Isolde.*Foaled/] },
+  { name: 'breeding/cycle-read-only', getAccount: getVet, steps: ['Breeding', /^Past/, /Bella.*Closed/] },
+  { name: 'breeding/cycle-menu', steps: [OPEN_CYCLE, 'Cycle options'] },
+  {
+    name: 'breeding/flush',
+    isMainState: true,
+    steps: [OPEN_CYCLE, 'Add event', 'Embryo flushed', 'Add an embryo'],
+  },
+  { name: 'breeding/second-cycle', steps: ['Breeding', 'New cycle', 'Mare', pressRadio('Isolde'), 'Save'] },
+  { name: 'breeding/embryos', steps: [EMBRYO_LIST] },
+  { name: 'breeding/embryos-empty', getAccount: seedOwner, steps: [EMBRYO_LIST] },
+  { name: 'breeding/embryo', isMainState: true, steps: [STORED_EMBRYO] },
+  { name: 'breeding/embryo-bought', isMainState: true, steps: [EMBRYO_LIST, 'Add a bought embryo', 'Save'] },
+  { name: 'breeding/recipient', steps: [STORED_EMBRYO, 'Start cycle from embryo'] },
+  {
+    name: 'breeding/transfer',
+    isMainState: true,
+    steps: [STORED_EMBRYO, 'Start cycle from embryo', pressRadio('Ember'), 'Embryo transfer'],
+  },
+  { name: 'breeding/horse-tab', steps: [openHorse('Bella', 'Breeding')] },
+  { name: 'breeding/horse-tab-empty', steps: [openHorse('Ember', 'Breeding')] },
 ];

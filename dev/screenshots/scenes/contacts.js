@@ -1,71 +1,49 @@
-import { seedStable } from '../../seed/emulatorAdmin';
-import { pressAll } from '../pressAll';
-import { openHorse } from '../steps';
+import { LONG_PERSON_NAME, seedOwner } from '../sceneAccounts';
+import { fillField, openHorse, pressControl, scrollToText, setOffline, waitForText } from '../steps';
+
+const NEW_CONTACT = ['Contacts', 'Add a contact'];
+
+function openImport(permission) {
+  const setPermission = (page) =>
+    page.evaluate((contactsPermission) => {
+      globalThis.contactsPermission = contactsPermission;
+    }, permission);
+  return [setPermission, 'Contacts', 'Import from device'];
+}
 
 export const CONTACT_SCENES = [
-  { name: 'contacts/list', isMainState: true, runSteps: (app) => app.press('Contacts') },
-  { name: 'contacts/loading', isFirstLoad: true, runSteps: (app) => app.press('Contacts') },
+  { name: 'contacts/list', isMainState: true, steps: ['Contacts'] },
+  { name: 'contacts/first-load', isFirstLoad: true, steps: ['Contacts'] },
+  { name: 'contacts/empty', getAccount: seedOwner, steps: ['Contacts'] },
+  { name: 'contacts/no-match', steps: ['Contacts', fillField('Search contacts', 'saddler')] },
+  { name: 'contacts/detail', isMainState: true, steps: ['Contacts', 'Piet Lammers'] },
   {
-    name: 'contacts/empty',
-    getAccount: async () => (await seedStable()).owner,
-    runSteps: (app) => app.press('Contacts'),
-  },
-  {
-    name: 'contacts/no-match',
-    async runSteps(app) {
-      await app.press('Contacts');
-      await app.fillField('Search contacts', 'saddler');
-    },
-  },
-  {
-    name: 'contacts/detail',
+    name: 'contacts/edit-invalid',
     isMainState: true,
-    runSteps: (app) => pressAll(app, ['Contacts', 'Piet Lammers']),
-  },
-  {
-    name: 'contacts/form-invalid',
-    isMainState: true,
-    async runSteps(app) {
-      await pressAll(app, ['Contacts', 'Add a contact']);
-      await app.fillField('Phone', 'ask Tom');
-      await app.press('Save');
-    },
+    steps: [NEW_CONTACT, fillField('Phone', 'ask Tom'), 'Save'],
   },
   {
     name: 'contacts/queued-long-name',
-    async runSteps(app) {
-      await pressAll(app, ['Contacts', 'Add a contact']);
-      await app.setOffline(true);
-      await app.fillField('Name', 'Wilhelmina Featherstonehaugh-Cholmondeley van der Westhuizen');
-      await app.fillField('Company', 'The Westhuizen International Sport Horse Breeding Partnership');
-      await app.fillField('Email', 'wilhelmina.featherstonehaugh@westhuizen.example');
-      await app.press('Save');
-      await app.waitForText('Queued');
-    },
+    steps: [
+      NEW_CONTACT,
+      setOffline(),
+      fillField('Name', LONG_PERSON_NAME),
+      fillField('Company', 'The Westhuizen International Sport Horse Breeding Partnership'),
+      fillField('Email', 'wilhelmina.featherstonehaugh@westhuizen.example'),
+      'Save',
+      waitForText('Queued'),
+    ],
   },
   {
     name: 'contacts/import',
     isMainState: true,
-    async runSteps(app) {
-      await pressAll(app, ['Contacts', 'Import from device']);
-      await app.press('Alice Thornton', 'checkbox');
-      await app.press('Hugh Pemberton', 'checkbox');
-    },
+    steps: [
+      openImport('granted'),
+      pressControl('Alice Thornton', 'checkbox'),
+      pressControl('Hugh Pemberton', 'checkbox'),
+    ],
   },
-  ...['denied', 'limited'].map((permission) => ({
-    name: `contacts/import-${permission}`,
-    async runSteps(app) {
-      await app.page.evaluate((contactsPermission) => {
-        globalThis.contactsPermission = contactsPermission;
-      }, permission);
-      await pressAll(app, ['Contacts', 'Import from device']);
-    },
-  })),
-  {
-    name: 'contacts/on-horse',
-    async runSteps(app) {
-      await openHorse(app, 'Gatsby');
-      await app.scrollToText('Piet Lammers');
-    },
-  },
+  { name: 'contacts/import-denied', steps: [openImport('denied')] },
+  { name: 'contacts/import-limited', steps: [openImport('limited')] },
+  { name: 'contacts/on-horse', steps: [openHorse('Gatsby'), scrollToText('Piet Lammers')] },
 ];

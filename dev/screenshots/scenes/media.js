@@ -1,21 +1,31 @@
-import { seedRecords, seedStable } from '../../seed/emulatorAdmin';
-import { pickPhoto } from '../mediaSteps';
-import { openHorse } from '../steps';
+import { seedRecords } from '../../seed/emulatorAdmin';
+import { seedOwner } from '../sceneAccounts';
+import {
+  abortRequests,
+  addPhoto,
+  fillField,
+  openHorse,
+  pressControl,
+  scrollToText,
+  setOffline,
+  stallRequests,
+  waitForText,
+} from '../steps';
 
 const UPLOAD_URL_PATTERN = /byteCount=/;
+const NOTE_WITH_PHOTO = [
+  'Add a note',
+  fillField('Note', 'Small cut above the near hind. Cleaned and sprayed.'),
+  addPhoto({ poseIndex: 1 }),
+  pressControl('Pin to profile', 'switch'),
+];
 
-async function addNoteWithPhoto(app) {
-  await app.press('Add a note');
-  await app.fillField('Note', 'Small cut above the near hind. Cleaned and sprayed.');
-  await app.press('Add a photo');
-  await pickPhoto(app, { poseIndex: 1 });
-  await app.press('Pin to profile', 'switch');
-}
-
-async function seedStableWithBella() {
-  const { stableId, owner } = await seedStable();
-  await seedRecords(stableId, 'horses', [{ id: 'bella', name: 'Bella', sex: 'mare', photoIds: ['pending'] }]);
-  await seedRecords(stableId, 'media', [
+async function seedPendingPhoto() {
+  const owner = await seedOwner();
+  await seedRecords(owner.stableId, 'horses', [
+    { id: 'bella', name: 'Bella', sex: 'mare', photoIds: ['pending'] },
+  ]);
+  await seedRecords(owner.stableId, 'media', [
     {
       id: 'pending',
       kind: 'photo',
@@ -31,63 +41,35 @@ async function seedStableWithBella() {
 }
 
 export const MEDIA_SCENES = [
-  {
-    name: 'media/viewer',
-    isMainState: true,
-    async runSteps(app) {
-      await openHorse(app, 'Bella');
-      await app.press('View photo 1 of 3');
-      await app.press('Next');
-    },
-  },
-  {
-    name: 'media/photo-menu',
-    async runSteps(app) {
-      await openHorse(app, 'Bella');
-      await app.press('Edit horse');
-      await app.press('Photo 2');
-    },
-  },
-  {
-    name: 'media/note-draft',
-    async runSteps(app) {
-      await openHorse(app, 'Bella', 'Notes');
-      await addNoteWithPhoto(app);
-    },
-  },
+  { name: 'media/viewer', isMainState: true, steps: [openHorse('Bella'), 'View photo 1 of 3', 'Next'] },
+  { name: 'media/photo-menu', steps: [openHorse('Bella'), 'Edit horse', 'Photo 2'] },
+  { name: 'media/note-draft', isMainState: true, steps: [openHorse('Bella', 'Notes'), NOTE_WITH_PHOTO] },
   {
     name: 'media/offline',
-    async runSteps(app) {
-      await openHorse(app, 'Bella', 'Notes');
-      await app.setOffline(true);
-      await addNoteWithPhoto(app);
-      await app.press('Save');
-      await app.scrollToText(/^Waiting$/);
-    },
+    steps: [openHorse('Bella', 'Notes'), setOffline(), NOTE_WITH_PHOTO, 'Save', scrollToText(/^Waiting$/)],
   },
   {
     name: 'media/uploading',
-    getAccount: seedStableWithBella,
-    async runSteps(app) {
-      await app.page.route(UPLOAD_URL_PATTERN, () => {});
-      await openHorse(app, 'Bella');
-      await app.press('Edit horse');
-      await app.press('Add a photo');
-      await pickPhoto(app);
-      await app.page.getByLabel('Photo 2').waitFor();
-      await app.press('Save');
-      await app.press('Edit horse');
-    },
+    getAccount: seedPendingPhoto,
+    steps: [
+      stallRequests(UPLOAD_URL_PATTERN),
+      openHorse('Bella'),
+      'Edit horse',
+      addPhoto(),
+      (page) => page.getByLabel('Photo 2').waitFor(),
+      'Save',
+      'Edit horse',
+    ],
   },
   {
     name: 'media/failed',
-    getAccount: seedStableWithBella,
-    async runSteps(app) {
-      await app.page.route(UPLOAD_URL_PATTERN, (route) => route.abort());
-      await openHorse(app, 'Bella', 'Notes');
-      await addNoteWithPhoto(app);
-      await app.press('Save');
-      await app.waitForText('Retry');
-    },
+    getAccount: seedPendingPhoto,
+    steps: [
+      abortRequests(UPLOAD_URL_PATTERN),
+      openHorse('Bella', 'Notes'),
+      NOTE_WITH_PHOTO,
+      'Save',
+      waitForText('Retry'),
+    ],
   },
 ];

@@ -1,18 +1,15 @@
-import { seedRecords, seedStable } from '../../seed/emulatorAdmin';
-import { buildControlScene } from '../controlScene';
-import { openHorse } from '../steps';
+import { FEED_SLOTS } from '../../../src/domain/nutrition/schema';
+import { seedRecords } from '../../seed/emulatorAdmin';
+import { getVet, LONG_HORSE_NAME, seedOwner } from '../sceneAccounts';
+import { fillField, openHorse, openTab, pressControl, pressRadio, scrollToText, setOffline } from '../steps';
 
-const PLAN = ['Plan', 'radio'];
-const NEW_STABLE = { getAccount: async () => (await seedStable()).owner };
-
-const buildScene = (...parameters) => buildControlScene((app) => app.openTab('Feed'), ...parameters);
+const ROUND = openTab('Feed');
+const PLAN = [ROUND, pressRadio('Plan')];
 
 /** Nothing is given in this stable, so each feed time that has passed shows as missed. */
 async function seedLongNames() {
-  const { stableId, owner } = await seedStable();
-  const [horse] = await seedRecords(stableId, 'horses', [
-    { name: 'Ashgrove Midnight Serenade van de Helle Z of Kilkenny Castle', sex: 'mare' },
-  ]);
+  const owner = await seedOwner();
+  const [horse] = await seedRecords(owner.stableId, 'horses', [{ name: LONG_HORSE_NAME, sex: 'mare' }]);
   const item = {
     horseId: horse.id,
     kind: 'supplement',
@@ -23,70 +20,50 @@ async function seedLongNames() {
     instructions: 'Soak in warm water for at least ten minutes and feed on the floor',
   };
   await seedRecords(
-    stableId,
+    owner.stableId,
     'feedPlanItems',
-    ['morning', 'midday', 'evening', 'night'].map((slot) => ({ ...item, slot })),
+    FEED_SLOTS.map((slot) => ({ ...item, slot })),
   );
   return owner;
 }
 
 export const NUTRITION_SCENES = [
-  buildScene('nutrition/round', [], { isMainState: true }),
-  buildScene('nutrition/first-load', [], { isFirstLoad: true }),
-  buildScene('nutrition/round-empty', [], NEW_STABLE),
-  buildScene('nutrition/long-names', [], { getAccount: seedLongNames }),
-  buildScene('nutrition/totals', ['Morning', 'Totals']),
+  { name: 'nutrition/round', isMainState: true, steps: [ROUND] },
+  { name: 'nutrition/first-load', isFirstLoad: true, steps: [ROUND] },
+  { name: 'nutrition/round-empty', getAccount: seedOwner, steps: [ROUND] },
+  { name: 'nutrition/long-names', getAccount: seedLongNames, steps: [ROUND] },
+  { name: 'nutrition/totals', steps: [ROUND, 'Morning', 'Totals'] },
   {
     name: 'nutrition/round-offline',
-    async runSteps(app) {
-      await app.openTab('Feed');
-      await app.press('Evening');
-      await app.setOffline(true);
-      await app.press('Given: Oats for Bella', 'checkbox');
-    },
+    steps: [ROUND, 'Evening', setOffline(), pressControl('Given: Oats for Bella', 'checkbox')],
   },
   {
     name: 'nutrition/round-resumed',
-    async runSteps(app) {
-      await app.openTab('Feed');
-      await app.setOffline(true);
-      for (const name of [
-        'Night',
-        'Mark all given for Bella',
-        'Mark all given for Casimir',
-        'Evening',
-        'Night',
-      ]) {
-        await app.press(name);
-      }
-    },
+    steps: [
+      ROUND,
+      setOffline(),
+      'Night',
+      'Mark all given for Bella',
+      'Mark all given for Casimir',
+      'Evening',
+      'Night',
+    ],
   },
-  buildScene('nutrition/plan', [PLAN], { isMainState: true }),
-  buildScene('nutrition/plan-empty', [PLAN], NEW_STABLE),
+  { name: 'nutrition/plan', isMainState: true, steps: [PLAN] },
+  { name: 'nutrition/plan-empty', getAccount: seedOwner, steps: [PLAN] },
+  { name: 'nutrition/plan-no-match', steps: [PLAN, fillField('Search the plan', 'Barley')] },
+  { name: 'nutrition/cell', steps: [PLAN, /^Bella, Evening/] },
+  { name: 'nutrition/item', isMainState: true, steps: [PLAN, /^Bella, Evening/, /^1 g Bute/, 'g'] },
+  { name: 'nutrition/item-invalid', steps: [PLAN, 'Add to the plan', 'Save'] },
   {
-    name: 'nutrition/plan-no-match',
-    async runSteps(app) {
-      await app.openTab('Feed');
-      await app.press(...PLAN);
-      await app.fillField('Search the plan', 'Barley');
-    },
+    name: 'nutrition/copy',
+    isMainState: true,
+    steps: [PLAN, /^Bella, Morning/, /^Copy the whole plan/, pressControl(/^Replace their/, 'switch')],
   },
-  buildScene('nutrition/cell', [PLAN, /^Bella, Evening/]),
-  buildScene('nutrition/item', [PLAN, /^Bella, Evening/, /^1 g Bute/, 'g']),
-  buildScene('nutrition/item-invalid', [PLAN, 'Add to the plan', 'Save']),
-  buildScene('nutrition/copy', [
-    PLAN,
-    /^Bella, Morning/,
-    /^Copy the whole plan/,
-    [/^Replace their/, 'switch'],
-  ]),
-  { name: 'nutrition/horse-tab', runSteps: (app) => openHorse(app, 'Bella', 'Nutrition') },
+  { name: 'nutrition/horse-tab', steps: [openHorse('Bella', 'Nutrition')] },
   {
     name: 'nutrition/horse-history',
-    getAccount: ({ accounts }) => accounts.vet,
-    async runSteps(app) {
-      await openHorse(app, 'Bella', 'Nutrition');
-      await app.scrollToText('Given · Yesterday');
-    },
+    getAccount: getVet,
+    steps: [openHorse('Bella', 'Nutrition'), scrollToText('Given · Yesterday')],
   },
 ];

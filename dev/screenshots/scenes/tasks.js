@@ -1,24 +1,27 @@
-import { seedRecords, seedStable } from '../../seed/emulatorAdmin';
-import { buildControlScene } from '../controlScene';
-import { openHorse } from '../steps';
+import { seedRecords } from '../../seed/emulatorAdmin';
+import { getStableHand, getVet, LONG_HORSE_NAME, seedOwner } from '../sceneAccounts';
+import { openHorse, openTab, pressRadio, scrollToText } from '../steps';
 
-const openBoard = (app) => app.openTab('Tasks');
-const buildScene = (...parameters) => buildControlScene(openBoard, ...parameters);
+const BOARD = openTab('Tasks');
 
-/** Lifts the card `title` and holds it at the page coordinates `x` and `y`. */
-async function holdCard(app, title, { x, y }) {
-  await openBoard(app);
-  await app.page.getByText(title, { exact: true }).last().hover();
-  await app.page.mouse.down();
-  await app.page.waitForTimeout(600);
-  await app.page.mouse.move(x, y, { steps: 8 });
+/** Starts dragging the card `title`, and keeps it at the page coordinates `x` and `y`. */
+function dragCard(title, { x, y }) {
+  return async (page) => {
+    await page.getByText(title, { exact: true }).last().hover();
+    await page.mouse.down();
+    await page.waitForTimeout(600);
+    await page.mouse.move(x, y, { steps: 8 });
+  };
+}
+
+async function dropAfterScrolling(page) {
+  await page.waitForTimeout(4000);
+  await page.mouse.up();
 }
 
 async function seedLongNames() {
-  const { stableId, owner } = await seedStable();
-  const [horse] = await seedRecords(stableId, 'horses', [
-    { name: 'Ashgrove Midnight Serenade van de Helle Z of Kilkenny Castle', sex: 'mare' },
-  ]);
+  const owner = await seedOwner();
+  const [horse] = await seedRecords(owner.stableId, 'horses', [{ name: LONG_HORSE_NAME, sex: 'mare' }]);
   const tasks = Array.from({ length: 12 }, (_, index) => ({
     title: `${index + 1}. Walk in hand around the lower paddock, then cold hose both front legs and bandage`,
     horseIds: [horse.id],
@@ -27,54 +30,39 @@ async function seedLongNames() {
     sortIndex: index,
     createdBy: owner.id,
   }));
-  await seedRecords(stableId, 'tasks', tasks);
+  await seedRecords(owner.stableId, 'tasks', tasks);
   return owner;
 }
 
 export const TASK_SCENES = [
-  buildScene('tasks/board', [], { isMainState: true }),
-  buildScene('tasks/first-load', [], { isFirstLoad: true }),
-  buildScene('tasks/empty', [], { getAccount: async () => (await seedStable()).owner }),
-  buildScene('tasks/long-names', [], { getAccount: seedLongNames }),
-  buildScene('tasks/member', [], { getAccount: ({ accounts }) => accounts.stableHand }),
-  buildScene('tasks/done', [[/^Done/, 'radio']]),
-  buildScene('tasks/no-match', [
-    'Date: Today',
-    ['Overdue', 'radio'],
-    'Assignee: Anyone',
-    ['Unassigned', 'radio'],
-  ]),
-  buildScene('tasks/move-to', ['Move Flatwork, 40 min']),
-  buildScene('tasks/reassign', ['Reassign these tasks']),
-  buildScene('tasks/edit', [/^Flu booster/]),
-  buildScene('tasks/edit-invalid', ['Add a task', ['Weekly', 'radio'], 'Clear Due date', 'Save']),
-  buildScene('tasks/edit-horses', ['Add a task', 'Training', 'Horses']),
-  buildScene('tasks/breeding-only', [/^Cold hose left fore/, 'Training']),
-  buildScene('tasks/read-only', [/^Flu booster/], { getAccount: ({ accounts }) => accounts.vet }),
-  { name: 'tasks/drag-to-tab', runSteps: (app) => holdCard(app, 'Muck out barn A', { x: 290, y: 200 }) },
-  { name: 'tasks/drag-reorder', runSteps: (app) => holdCard(app, 'Muck out barn A', { x: 130, y: 540 }) },
+  { name: 'tasks/board', isMainState: true, steps: [BOARD] },
+  { name: 'tasks/first-load', isFirstLoad: true, steps: [BOARD] },
+  { name: 'tasks/empty', getAccount: seedOwner, steps: [BOARD] },
+  { name: 'tasks/long-names', getAccount: seedLongNames, steps: [BOARD] },
+  { name: 'tasks/member', getAccount: getStableHand, steps: [BOARD] },
+  { name: 'tasks/done', steps: [BOARD, pressRadio(/^Done/)] },
+  {
+    name: 'tasks/no-match',
+    steps: [BOARD, 'Date: Today', pressRadio('Overdue'), 'Assignee: Anyone', pressRadio('Unassigned')],
+  },
+  { name: 'tasks/move-to', steps: [BOARD, 'Move Flatwork, 40 min'] },
+  { name: 'tasks/reassign', steps: [BOARD, 'Reassign these tasks'] },
+  { name: 'tasks/edit', isMainState: true, steps: [BOARD, /^Flu booster/] },
+  {
+    name: 'tasks/edit-invalid',
+    steps: [BOARD, 'Add a task', pressRadio('Weekly'), 'Clear Due date', 'Save'],
+  },
+  { name: 'tasks/edit-horses', steps: [BOARD, 'Add a task', 'Training', 'Horses'] },
+  { name: 'tasks/breeding-only', steps: [BOARD, /^Cold hose left fore/, 'Training'] },
+  { name: 'tasks/read-only', isMainState: true, getAccount: getVet, steps: [BOARD, /^Flu booster/] },
+  { name: 'tasks/drag-to-tab', steps: [BOARD, dragCard('Muck out barn A', { x: 290, y: 200 })] },
+  { name: 'tasks/drag-reorder', steps: [BOARD, dragCard('Muck out barn A', { x: 130, y: 540 })] },
   {
     name: 'tasks/dropped-after-scrolling',
     getAccount: seedLongNames,
-    async runSteps(app) {
-      await holdCard(app, /^1\. /, { x: 130, y: 750 });
-      await app.page.waitForTimeout(4000);
-      await app.page.mouse.up();
-    },
+    steps: [BOARD, dragCard(/^1\. /, { x: 130, y: 750 }), dropAfterScrolling],
   },
-  {
-    name: 'tasks/horse-visits',
-    async runSteps(app) {
-      await openHorse(app, 'Bella');
-      await app.scrollToText('Next vet and farrier');
-    },
-  },
-  { name: 'tasks/horse-tab', runSteps: (app) => openHorse(app, 'Casimir', 'Tasks') },
-  {
-    name: 'tasks/log-training',
-    async runSteps(app) {
-      await openHorse(app, 'Casimir', 'Tasks');
-      await app.press('Log training');
-    },
-  },
+  { name: 'tasks/horse-visits', steps: [openHorse('Bella'), scrollToText('Next vet and farrier')] },
+  { name: 'tasks/horse-tab', steps: [openHorse('Casimir', 'Tasks')] },
+  { name: 'tasks/log-training', steps: [openHorse('Casimir', 'Tasks'), 'Log training'] },
 ];

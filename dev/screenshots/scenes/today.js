@@ -1,20 +1,14 @@
-import { seedStable } from '../../seed/emulatorAdmin';
+import { getStableHand, getVet, seedOwner } from '../sceneAccounts';
+import { openTab, pressControl, scrollToText, setOffline, waitForText } from '../steps';
 
-const waitForTasks = (app) => app.waitForText('My tasks');
+const TODAY = waitForText('My tasks');
 
 export const TODAY_SCENES = [
-  { name: 'today/owner', isMainState: true, runSteps: waitForTasks },
-  { name: 'today/team', runSteps: (app) => app.scrollToText('The team') },
-  { name: 'today/stable-hand', getAccount: ({ accounts }) => accounts.stableHand, runSteps: waitForTasks },
-  { name: 'today/vet', getAccount: ({ accounts }) => accounts.vet, runSteps: waitForTasks },
-  { name: 'today/new-stable', getAccount: async () => (await seedStable()).owner, runSteps: waitForTasks },
-  { name: 'today/first-load', isFirstLoad: true, runSteps: (app) => app.openTab('Today') },
-  {
-    name: 'today/queued',
-    async runSteps(app) {
-      await waitForTasks(app);
-      await app.setOffline(true);
-      await app.press('Flatwork, 40 min', 'checkbox');
-    },
-  },
+  { name: 'today/owner', isMainState: true, steps: [TODAY] },
+  { name: 'today/team', steps: [scrollToText('The team')] },
+  { name: 'today/stable-hand', getAccount: getStableHand, steps: [TODAY] },
+  { name: 'today/vet', getAccount: getVet, steps: [TODAY] },
+  { name: 'today/new-stable', getAccount: seedOwner, steps: [TODAY] },
+  { name: 'today/first-load', isFirstLoad: true, steps: [openTab('Today')] },
+  { name: 'today/queued', steps: [TODAY, setOffline(), pressControl('Flatwork, 40 min', 'checkbox')] },
 ];
