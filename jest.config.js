@@ -23,6 +23,7 @@ function buildNodeProject(displayName, testPatterns) {
     ...sharedOptions,
     displayName,
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
+    testEnvironment: '<rootDir>/test/support/setup/nodeEnvironment.js',
     transform: {
       '\\.js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }],
     },

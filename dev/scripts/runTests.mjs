@@ -5,10 +5,9 @@ import { runScript, startProcess, stopProcess, waitForExit } from './processes.m
 await runScript(async (addCleanup) => {
   const env = { CHROMIUM_PATH: findChromium() };
   await ensureBackend(addCleanup);
-  // The Firebase SDK leaves a handle open after `deleteApp`, hence --forceExit.
   const jest = startProcess(
     'node_modules/.bin/jest',
-    [...process.argv.slice(2), '--forceExit', '--ignoreProjects', 'storage'],
+    [...process.argv.slice(2), '--ignoreProjects', 'storage'],
     { env },
   );
   addCleanup(() => stopProcess(jest));

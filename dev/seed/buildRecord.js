@@ -11,3 +11,7 @@ export function buildRecord(collection, fields) {
   const content = COLLECTIONS[collection].schema.parse(fields);
   return { ...content, id, version, updatedAt, updatedBy, mutationIds: [], deleted: false };
 }
+
+export function createRandomEmail() {
+  return `${createRandomId()}@test.example`;
+}

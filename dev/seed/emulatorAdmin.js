@@ -1,5 +1,4 @@
 // Admin access to the emulators, for the seed, the tests and the benchmarks.
-import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
@@ -7,7 +6,7 @@ import { splitIntoChunks } from '../../src/domain/arrays';
 import { encodeInstants } from '../../src/domain/records/instants';
 import { getRecordPath } from '../../src/domain/records/paths';
 import backendConfig from '../backendConfig.json';
-import { buildRecord } from './buildRecord';
+import { buildRecord, createRandomEmail } from './buildRecord';
 
 export const TEST_PASSWORD = 'forelock-demo';
 
@@ -45,7 +44,7 @@ export async function seedRecords(stableId, collection, fieldsList) {
 /** Creates a sign-in and its User document. Returns `{ id, displayName, email, password }`. */
 export async function seedAccount({
   displayName = 'Anna Keller',
-  email = `${randomUUID()}@test.example`,
+  email = createRandomEmail(),
   emailVerified = true,
 } = {}) {
   const { uid } = await getAuth().createUser({ displayName, email, emailVerified, password: TEST_PASSWORD });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createRandomId } from '../../dev/seed/buildRecord';
+import { createRandomEmail } from '../../dev/seed/buildRecord';
 import { fillField, openHorse, pressControl, renderApp, waitForTextToDisappear } from '../support/app';
 import { openEmulatorApp } from '../support/emulatorApp';
 import { readServerRecord, seedRecords, seedStable } from '../support/emulatorData';
@@ -12,7 +12,7 @@ test('check 1: a new account creates a stable and sees the empty Horses list', a
 
   await pressControl('Create an account');
   await fillField('Your name', 'Anna Keller');
-  await fillField('Email', `${createRandomId()}@test.example`);
+  await fillField('Email', createRandomEmail());
   await fillField('Password', 'a-long-password');
   await pressControl('Sign up');
   await fillField('Stable name', 'Hilltop');

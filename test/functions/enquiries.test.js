@@ -1,5 +1,6 @@
+import { createRandomEmail } from '../../dev/seed/buildRecord';
 import { listMails, listServerRecords } from '../support/emulatorData';
-import { createBuyerEmail, postEnquiry, seedSale } from '../support/sales';
+import { postEnquiry, seedSale } from '../support/sales';
 import { waitUntil } from '../support/waitUntil';
 
 function waitForMail({ email }) {
@@ -18,7 +19,7 @@ test('an enquiry is stored unread', async () => {
 
 test('the owner gets a mail that replies to the buyer', async () => {
   const { url, owner } = await seedSale();
-  const email = createBuyerEmail();
+  const email = createRandomEmail();
 
   await postEnquiry(url, { email });
 
@@ -65,7 +66,7 @@ describe('an invalid enquiry', () => {
 
 test('the sixth enquiry of an hour gets 429, across listings and whatever the letter case', async () => {
   const [firstSale, secondSale] = [await seedSale(), await seedSale()];
-  const email = createBuyerEmail();
+  const email = createRandomEmail();
   for (let index = 0; index < 5; index += 1) {
     await postEnquiry(firstSale.url, { email });
   }
@@ -80,7 +81,7 @@ test('the sixth enquiry of an hour gets 429, across listings and whatever the le
 
 test('20 parallel enquiries from one address store exactly 5', async () => {
   const { url, stableId } = await seedSale();
-  const email = createBuyerEmail();
+  const email = createRandomEmail();
 
   const responses = await Promise.all(Array.from({ length: 20 }, () => postEnquiry(url, { email })));
 

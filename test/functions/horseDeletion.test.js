@@ -1,11 +1,10 @@
 import { deleteHorseRecords } from '../../functions/src/horses/deleteHorseRecords';
-import { updateOffspring } from '../../functions/src/horses/updateOffspring';
-import { releaseAttachment, releaseMedia } from '../../functions/src/media/releaseMedia';
 import { listServerRecords, readDocument, writeDocument } from '../support/emulatorData';
 import * as factories from '../support/factories';
 import { seedCollections, switchToIsolatedProject } from '../support/isolatedProject';
 
 const BOTH_HORSE_IDS = ['bella', 'casimir'];
+
 const THREAD = { channel: 'horse:bella', horseId: 'bella' };
 
 beforeAll(switchToIsolatedProject);
@@ -127,43 +126,4 @@ test('with the S3 server down, the cascade deletes the records and then fails so
   await expect(deleteBella(stableId, objectStorage)).rejects.toThrow('ECONNREFUSED');
 
   expect(await listServerRecords(stableId, 'notes')).toEqual([]);
-});
-
-test('renaming a parent updates the copy in its offspring', async () => {
-  const record = factories.buildHorse({ name: 'Bella Donna' });
-  const foal = factories.buildHorse({ id: 'foal', damId: 'bella', damName: 'Bella' });
-  const { stableId, getRecord } = await seedCollections({ horses: [record, foal] });
-
-  await updateOffspring({ stableId, record, previousRecord: factories.buildHorse() });
-
-  expect((await getRecord('horses', 'foal')).damName).toBe('Bella Donna');
-});
-
-test.each([
-  ['notes', factories.buildNote({ mediaId: 'photo' })],
-  ['messages', factories.buildMessage({ mediaId: 'photo' })],
-  ['horses', factories.buildHorse({ photoIds: ['photo'] })],
-  ['saleListings', factories.buildSaleListing({ mediaIds: ['photo'] })],
-])('a released photo survives while a record of %s shows it', async (collection, record) => {
-  const { stableId, getRecord } = await seedCollections({
-    media: [factories.buildMedia({ id: 'photo' })],
-    [collection]: [record],
-  });
-
-  await releaseMedia({ stableId, scopes: ['horse:bella'], previousIds: ['photo'], currentIds: [] });
-
-  expect((await getRecord('media', 'photo')).deleted).toBe(false);
-});
-
-test('a note that names a photo of another horse cannot release it', async () => {
-  const photo = factories.buildMedia({ id: 'photo', scope: 'horse:casimir', horseId: 'casimir' });
-  const { stableId, getRecord } = await seedCollections({ media: [photo] });
-
-  await releaseAttachment({
-    stableId,
-    record: factories.buildNote(),
-    previousRecord: factories.buildNote({ mediaId: 'photo' }),
-  });
-
-  expect((await getRecord('media', 'photo')).deleted).toBe(false);
 });

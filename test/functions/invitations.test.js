@@ -1,3 +1,4 @@
+import { createRandomEmail } from '../../dev/seed/buildRecord';
 import { seedInvitation } from '../../dev/seed/team';
 import { hashKey } from '../../functions/src/common/hashKey';
 import { inviteMember } from '../../functions/src/team/inviteMember';
@@ -12,7 +13,7 @@ import {
   seedStable,
   writeDocument,
 } from '../support/emulatorData';
-import { callAs, createRandomEmail } from '../support/emulatorTeam';
+import { callAs } from '../support/emulatorTeam';
 import { buildHorse } from '../support/factories';
 
 jest.mock('firebase-functions/logger');

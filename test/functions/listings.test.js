@@ -1,4 +1,4 @@
-import { createRandomId } from '../../dev/seed/buildRecord';
+import { createRandomEmail, createRandomId } from '../../dev/seed/buildRecord';
 import { handleMediaWrite } from '../../functions/src/media/handleMediaWrite';
 import { handleEnquiryWrite, storeEnquiry } from '../../functions/src/sales/enquiries';
 import { handleListingWrite } from '../../functions/src/sales/listingCleanup';
@@ -6,7 +6,6 @@ import { markListingSold, publishListing, withdrawListing } from '../../function
 import { listServerRecords, readDocuments, seedRecords, writeDocument } from '../support/emulatorData';
 import { buildEnquiry, buildHorse, buildMedia, buildMember, buildSaleListing } from '../support/factories';
 import { seedCollections, switchToIsolatedProject } from '../support/isolatedProject';
-import { createBuyerEmail } from '../support/sales';
 
 const CALLER = { userId: 'anna' };
 const objectStorage = { removeObject: async () => {}, removePrefix: async () => {} };
@@ -160,7 +159,7 @@ describe('a published listing', () => {
   test('it takes 100 enquiries a day', async () => {
     const { location } = await seedPublished();
     const sendEnquiry = () =>
-      storeEnquiry({ ...location, fields: { name: 'Marit', email: createBuyerEmail(), message: 'Hello' } });
+      storeEnquiry({ ...location, fields: { name: 'Marit', email: createRandomEmail(), message: 'Hello' } });
     for (let index = 0; index < 100; index += 1) {
       await sendEnquiry();
     }

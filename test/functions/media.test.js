@@ -5,7 +5,7 @@ import { updateRecords } from '../../functions/src/common/records';
 import { handleMediaWrite } from '../../functions/src/media/handleMediaWrite';
 import { buildCollectionQuery } from '../../src/domain/records/queries';
 import { readServerRecord, seedAccount, seedMember, seedRecords, seedStable } from '../support/emulatorData';
-import { signInToEmulator } from '../support/emulatorDevice';
+import { callAs } from '../support/emulatorTeam';
 import { buildHorse, buildMedia, buildMessage, buildNote, buildSaleListing } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
 
@@ -28,14 +28,13 @@ beforeAll(async () => {
   await seedRecords(stableId, 'saleListings', [buildSaleListing({ id: 'listing' })]);
 });
 
-async function callAs(accountName, functionName, parameters) {
-  const { callFunction } = await signInToEmulator(accounts[accountName]);
-  return callFunction(functionName, { stableId, ...parameters });
+function callInStable(accountName, functionName, parameters) {
+  return callAs(accounts[accountName], functionName, { stableId, ...parameters });
 }
 
 describe('createUploadUrl', () => {
   test('the key names the stable, the scope and the caller', async () => {
-    const { remoteId } = await callAs('vet', 'createUploadUrl', PHOTO_FILE);
+    const { remoteId } = await callInStable('vet', 'createUploadUrl', PHOTO_FILE);
 
     expect(remoteId.split('/').slice(0, 3)).toEqual([stableId, 'horse:bella', accounts.vet.id]);
   });
@@ -47,7 +46,9 @@ describe('createUploadUrl', () => {
     ['member', 'listing:listing'],
     ['owner', 'horse:absent'],
   ])('%s cannot upload to %s', async (accountName, scope) => {
-    await expect(callAs(accountName, 'createUploadUrl', { ...PHOTO_FILE, scope })).rejects.toMatchObject({
+    await expect(
+      callInStable(accountName, 'createUploadUrl', { ...PHOTO_FILE, scope }),
+    ).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });
@@ -61,7 +62,9 @@ describe('createUploadUrl', () => {
     [{ mimeType: 'video/mp4' }, 'Videos can be added only to a sale listing.'],
     [{ mimeType: 'text/html' }, 'Only JPEG photos and MP4 videos can be uploaded.'],
   ])('the file %j is rejected', async (fields, message) => {
-    await expect(callAs('owner', 'createUploadUrl', { ...PHOTO_FILE, ...fields })).rejects.toThrow(message);
+    await expect(callInStable('owner', 'createUploadUrl', { ...PHOTO_FILE, ...fields })).rejects.toThrow(
+      message,
+    );
   });
 });
 
@@ -70,7 +73,7 @@ describe('getMediaUrls', () => {
     const remoteIds = ['horse:bella', 'horse:casimir', 'stable', 'listing:listing'].map(
       (scope) => `${stableId}/${scope}/anna/1`,
     );
-    const { urls } = await callAs(accountName, 'getMediaUrls', { remoteIds });
+    const { urls } = await callInStable(accountName, 'getMediaUrls', { remoteIds });
     return Object.keys(urls).map((remoteId) => remoteId.split('/')[1]);
   }
 
@@ -87,7 +90,7 @@ describe('getMediaUrls', () => {
   });
 
   test('a key of another stable gets no URL', async () => {
-    expect(await callAs('owner', 'getMediaUrls', { remoteIds: ['other/horse:bella/anna/1'] })).toEqual({
+    expect(await callInStable('owner', 'getMediaUrls', { remoteIds: ['other/horse:bella/anna/1'] })).toEqual({
       urls: {},
     });
   });
@@ -107,7 +110,7 @@ describe('stored files', () => {
   test('removeMedia removes the caller’s own file', async () => {
     const { remoteId } = await seedMedia('horse:bella');
 
-    await callAs('member', 'removeMedia', { remoteId });
+    await callInStable('member', 'removeMedia', { remoteId });
 
     expect(await getFileStatus(remoteId)).toBe(404);
   });
@@ -115,7 +118,7 @@ describe('stored files', () => {
   test('removeMedia rejects another person’s file, even to the owner', async () => {
     const { remoteId } = await seedMedia('horse:bella');
 
-    await expect(callAs('owner', 'removeMedia', { remoteId })).rejects.toMatchObject({
+    await expect(callInStable('owner', 'removeMedia', { remoteId })).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });

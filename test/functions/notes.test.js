@@ -34,7 +34,7 @@ test('unpinning a note clears its alert', async () => {
   expect(note).toMatchObject({ pinned: false, isAlert: false });
 });
 
-test('pinning a note that is gone says so', async () => {
+test('pinning a deleted note is rejected with the reason', async () => {
   const call = callOnNote({
     role: 'member',
     functionName: 'setNotePinned',

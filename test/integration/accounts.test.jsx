@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createRandomEmail } from '../../dev/seed/buildRecord';
 import {
   fillField,
   openTab,
@@ -18,7 +19,7 @@ import {
   seedStable,
 } from '../support/emulatorData';
 import { createEmulatorDevice } from '../support/emulatorDevice';
-import { callAs, createRandomEmail, openVerificationLink } from '../support/emulatorTeam';
+import { callAs, openVerificationLink } from '../support/emulatorTeam';
 import { buildHorse } from '../support/factories';
 
 async function signUp(email) {

@@ -34,7 +34,7 @@ beforeEach(async () => {
   );
 });
 
-test('of ten clients that give one feeding, one is logged and nine are told', async () => {
+test('of ten clients that race to log one feeding, exactly one wins', async () => {
   const items = await seedRecords(stableId, 'feedPlanItems', [buildFeedPlanItem({ horseId: 'mare0' })]);
 
   const reasons = await raceClients(() => createFeedLogs({ items, date: '2027-01-09' }));

@@ -46,7 +46,7 @@ function describeRecord(
     ...allowedActors
   },
 ) {
-  const commit = (operation, write) => (actor) =>
+  const buildCommitOperation = (operation, write) => (actor) =>
     actor.commitWrites([{ collection, ...write }, ...(relatedWrites[operation] ?? [])]);
   return {
     name: collection,
@@ -58,9 +58,13 @@ function describeRecord(
     operations: {
       get: (actor) => actor.getRecord(collection, record.id),
       list: (actor) => actor.listRecords(collection),
-      create: commit('create', { id: newRecordId, changedFields: getContent(record), fields: createFields }),
-      update: commit('update', { previousRecord: record, changedFields }),
-      delete: commit('delete', { previousRecord: record, changedFields: { deleted: true } }),
+      create: buildCommitOperation('create', {
+        id: newRecordId,
+        changedFields: getContent(record),
+        fields: createFields,
+      }),
+      update: buildCommitOperation('update', { previousRecord: record, changedFields }),
+      delete: buildCommitOperation('delete', { previousRecord: record, changedFields: { deleted: true } }),
     },
   };
 }

@@ -80,14 +80,19 @@ describe('moving', () => {
 });
 
 describe('editing and deleting', () => {
-  test.each([
+  describe.each([
     ['its creator', 'allowed', 'tove', { assigneeId: 'tom', createdBy: 'tove' }],
     ['the assignee', 'allowed', 'tom', { assigneeId: 'tom' }],
     ['another member', 'denied', 'tove', { assigneeId: 'tom' }],
     ['a limited assignee', 'denied', 'okafor', { assigneeId: 'okafor' }],
-  ])('an edit or a delete by %s is %s', async (_description, expected, userId, storedFields) => {
-    expect(await updateTask(userId, storedFields, { title: 'Sweep' })).toBe(expected);
-    expect(await updateTask(userId, storedFields, { deleted: true })).toBe(expected);
+  ])('as %s', (_description, expected, userId, storedFields) => {
+    test(`an edit is ${expected}`, async () => {
+      expect(await updateTask(userId, storedFields, { title: 'Sweep' })).toBe(expected);
+    });
+
+    test(`a delete is ${expected}`, async () => {
+      expect(await updateTask(userId, storedFields, { deleted: true })).toBe(expected);
+    });
   });
 
   test('createdBy cannot change', async () => {

@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openHorse, openMemoryApp, openTab, pressControl, renderApp } from '../support/app';
+import { createSocialSignIn } from '../../src/services/socialSignIn';
+import {
+  fillField,
+  openHorse,
+  openMemoryApp,
+  openTab,
+  pressButtons,
+  pressControl,
+  renderApp,
+} from '../support/app';
 import { startMemoryClient } from '../support/client';
 import { buildHorse } from '../support/factories';
 import { createFunctionStub } from '../support/functionStub';
 import { createMemoryDevice, createMemoryStable } from '../support/memoryStable';
-import { createSocialSignIn } from '../../src/services/socialSignIn';
 
 let stable;
 
@@ -92,16 +100,25 @@ describe('signing out', () => {
     expect(await screen.findByText(/^1 change has not been sent yet and will be lost/)).toBeOnTheScreen();
   });
 
-  test('works offline and stops push on the phone', async () => {
+  async function signOutOffline(device) {
+    await device.setOnline(false);
+    await pressButtons(['Sign out', 'Yes, sign out']);
+  }
+
+  test('works offline', async () => {
+    await signOutOffline(await openSettings());
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('stops push on the phone', async () => {
     const device = await openSettings();
     await pressControl('Push notifications');
     await screen.findByText('On');
-    await device.setOnline(false);
 
-    await pressControl('Sign out');
-    await pressControl('Yes, sign out');
+    await signOutOffline(device);
+    await screen.findByRole('button', { name: 'Sign in' });
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     expect(device.services.push.isRegistered).toBe(false);
   });
 });

@@ -108,7 +108,7 @@ describe('Cycle Detail', () => {
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
 
-  test('a mare that did not take is closed by hand', async () => {
+  test('a mare that did not take is closed manually', async () => {
     await openCycle(buildInseminatedMare('2026-12-20'));
 
     await pressButtons(['Cycle options', 'Close this cycle', 'Close cycle']);

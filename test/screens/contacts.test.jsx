@@ -58,10 +58,15 @@ test('the search ignores case and accents', async () => {
   expect(screen.queryByText('Piet Lammers')).toBeNull();
 });
 
-test('a member sees the farrier, but no client and no way to add', async () => {
+test('a member sees the farrier but no client', async () => {
   await openContacts({ userId: 'tom' });
 
   expect(screen.getByText('1 contact')).toBeOnTheScreen();
+});
+
+test('a member cannot add a contact', async () => {
+  await openContacts({ userId: 'tom' });
+
   expect(screen.queryByRole('button', { name: /Add a contact|Import/ })).toBeNull();
 });
 

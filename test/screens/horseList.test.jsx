@@ -164,7 +164,7 @@ describe('deleting a horse', () => {
     expect(screen.queryByText('Delete horse')).toBeNull();
   });
 
-  test('an open profile says that its horse is gone', async () => {
+  test('an open profile says that its horse was deleted', async () => {
     const stable = await openHorseList({}, { userId: 'tom' });
     await openHorse('Bella', 'Pedigree');
 

@@ -18,11 +18,23 @@ function waitForFirstHorse(stable) {
   return waitUntil(() => stable.listRecords('horses')[0]);
 }
 
-test('the import preview names ignored columns and problem rows, and writes nothing', async () => {
-  const stable = await chooseCsvFile('Name,Sex,Rugs\nBella,Mare,4\nDamson,,2');
+test('the import preview names an invalid row', async () => {
+  await chooseCsvFile('Name,Sex\nBella,Mare\nDamson,');
 
   expect(await screen.findByText('Row 3 · Damson · Sex')).toBeOnTheScreen();
-  expect(screen.getByText('Not imported: Rugs')).toBeOnTheScreen();
+});
+
+test('the import preview names an ignored column', async () => {
+  await chooseCsvFile('Name,Sex,Rugs\nBella,Mare,4');
+
+  expect(await screen.findByText('Not imported: Rugs')).toBeOnTheScreen();
+});
+
+test('the import preview writes nothing', async () => {
+  const stable = await chooseCsvFile('Name,Sex\nBella,Mare');
+
+  await screen.findByRole('button', { name: 'Add 1 horse' });
+
   expect(stable.listRecords('horses')).toEqual([]);
 });
 
@@ -36,7 +48,7 @@ test('an ambiguous date is imported as the user answers', async () => {
   expect(await waitForFirstHorse(stable)).toMatchObject({ name: 'Aster', dateOfBirth: '2016-04-03' });
 });
 
-test('a column with an unknown heading is matched by hand', async () => {
+test('a column with an unknown heading is matched manually', async () => {
   const stable = await chooseCsvFile('Animal,Sex\nAster,Mare');
 
   await pressControl('Animal');

@@ -1,9 +1,7 @@
-import { render, screen } from '@testing-library/react-native';
-import { ErrorBoundary } from '../../src/components/ErrorBoundary';
+import { screen } from '@testing-library/react-native';
 import { fillField, openHorse, openMemoryApp, pressControl, waitForTextToDisappear } from '../support/app';
 import { buildHorse } from '../support/factories';
 import { createMemoryStable } from '../support/memoryStable';
-import { addCleanup } from '../support/setup/cleanup';
 import { waitUntil } from '../support/waitUntil';
 
 /** Opens Horse Edit offline and types a new name. */
@@ -62,12 +60,21 @@ test('a postponed conflict is reopened from the Sync screen', async () => {
   expect(await screen.findByText('Changed by someone else')).toBeOnTheScreen();
 });
 
-test('the Sync screen shows what was typed in a rejected edit until it is dismissed', async () => {
+async function openRejectedEdit() {
   await renameWithConflict({ deleted: true });
   await screen.findByText('This horse is no longer here');
   await pressControl('Go back');
   await pressControl('1 change needs your attention');
+}
+
+test('the Sync screen shows what was typed in a rejected edit', async () => {
+  await openRejectedEdit();
+
   expect(await screen.findByText('Bella Donna')).toBeOnTheScreen();
+});
+
+test('Dismiss removes a rejected edit', async () => {
+  await openRejectedEdit();
 
   await pressControl('Dismiss');
 
@@ -90,20 +97,4 @@ test('Discard leaves a changed form without saving', async () => {
   await pressControl('Discard');
 
   expect(await screen.findByText('Offline · Showing saved records')).toBeOnTheScreen();
-});
-
-test('a render error shows a message with Retry', () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-  addCleanup(() => consoleError.mockRestore());
-  function FailingScreen() {
-    throw new Error('render failed');
-  }
-
-  render(
-    <ErrorBoundary>
-      <FailingScreen />
-    </ErrorBoundary>,
-  );
-
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

@@ -206,7 +206,7 @@ describe('Task Edit', () => {
     ).toBeOnTheScreen();
   });
 
-  test('deleting an edited task closes the form without a second question', async () => {
+  test('deleting an edited task closes the form without a second prompt', async () => {
     await openBoard([buildTask()]);
     await pressControl(/^Muck out/);
     await fillField('Title', 'Sweep');

@@ -213,9 +213,13 @@ test('refreshing Create Stable without an invitation names the signed-in address
 });
 
 describe('limited access', () => {
-  test('has no Feed tab, sales, contacts or stable channel', async () => {
+  test('has no Feed, Sales or Contacts', async () => {
     await openMemoryApp(stable, { userId: 'okafor' });
     expect(screen.queryByText(/^(Feed|Sales|Contacts)$/)).toBeNull();
+  });
+
+  test('has no stable channel', async () => {
+    await openMemoryApp(stable, { userId: 'okafor' });
 
     await openTab('Chat');
 

@@ -1,5 +1,5 @@
 import { launchBrowser } from '../../dev/browser';
-import { createBuyerEmail } from './sales';
+import { createRandomEmail } from '../../dev/seed/buildRecord';
 import { addCleanup } from './setup/cleanup';
 
 /** Opens `url` in a new Chromium that is not signed in to anything, and returns the page. */
@@ -12,7 +12,7 @@ export async function openAsBuyer(url) {
 }
 
 /** Fills in and sends the form on a sales `page`, and waits for the answer to load. */
-export async function submitEnquiryForm(page, { email = createBuyerEmail() } = {}) {
+export async function submitEnquiryForm(page, { email = createRandomEmail() } = {}) {
   await page.getByLabel('Your name').fill('Marit de Wit');
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Message').fill('Could we try her on Saturday?');

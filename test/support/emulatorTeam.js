@@ -1,5 +1,4 @@
 import backendConfig from '../../dev/backendConfig.json';
-import { createRandomId } from '../../dev/seed/buildRecord';
 import { buildLatestNotificationsQuery, getNotificationsPath } from '../../src/domain/notifications/queries';
 import { readDocuments, writeDocument } from './emulatorData';
 import { signInToEmulator } from './emulatorDevice';
@@ -9,10 +8,6 @@ import { buildNotification } from './notifications';
 export async function callAs(account, functionName, parameters) {
   const { callFunction } = await signInToEmulator(account);
   return callFunction(functionName, parameters);
-}
-
-export function createRandomEmail() {
-  return `${createRandomId()}@test.example`;
 }
 
 /** Follows the link in the verification mail that the Auth emulator holds for `email`. */

@@ -1,8 +1,11 @@
 import { addCleanup } from './setup/cleanup';
 
-/** Makes the phone's clock run on from `isoTime` until the test ends. */
-export function setPhoneTime(isoTime) {
-  const offsetMs = Date.parse(isoTime) - new Date().getTime();
+/** Makes the phone's clock run `offsetMs` ahead until the test ends. */
+export function shiftPhoneClock(offsetMs) {
   const spy = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
   addCleanup(() => spy.mockRestore());
+}
+
+export function setPhoneTime(isoTime) {
+  shiftPhoneClock(Date.parse(isoTime) - new Date().getTime());
 }

@@ -1,4 +1,4 @@
-import { createRandomId } from '../../dev/seed/buildRecord';
+import { createRandomEmail } from '../../dev/seed/buildRecord';
 import { seedPhoto } from '../../dev/seed/photos';
 import { seedPublicListing } from '../../dev/seed/sales';
 import { seedRecords, seedStable } from './emulatorData';
@@ -25,12 +25,13 @@ export async function seedSale({ stableName, horseFields, listingFields, image }
   return { stableId, owner, url: publicUrl, uploadTarget };
 }
 
-export function createBuyerEmail() {
-  return `buyer-${createRandomId()}@buyer.example`;
-}
-
 export function postEnquiry(url, fields) {
-  const values = { name: 'Marit de Wit', email: createBuyerEmail(), message: 'Is she available?', ...fields };
+  const values = {
+    name: 'Marit de Wit',
+    email: createRandomEmail(),
+    message: 'Is she available?',
+    ...fields,
+  };
   return fetch(`${url}/enquiries`, { method: 'POST', body: new URLSearchParams(values), redirect: 'manual' });
 }
 

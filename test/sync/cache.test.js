@@ -6,14 +6,9 @@ import { startMemoryClient } from '../support/client';
 import { buildHorse, buildNote, buildTask } from '../support/factories';
 import { editBella } from '../support/horseEdits';
 import { createMemoryStable } from '../support/memoryStable';
-import { addCleanup } from '../support/setup/cleanup';
+import { shiftPhoneClock } from '../support/phoneClock';
 
 const listIds = (records) => records.map(({ id }) => id).sort();
-
-function shiftPhoneClock(offsetMs) {
-  const spy = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
-  addCleanup(() => spy.mockRestore());
-}
 
 function buildDoneTask(id, dayCount) {
   const completedAt = Date.now() - dayCount * DAY_MS;

@@ -14,8 +14,7 @@ import { buildMessageSeries, openChannel, sendText, waitForTexts } from '../supp
 import { launchClient, startMemoryClient } from '../support/client';
 import { buildHorse } from '../support/factories';
 import { createMemoryStable } from '../support/memoryStable';
-
-afterEach(() => jest.restoreAllMocks());
+import { shiftPhoneClock } from '../support/phoneClock';
 
 async function startThread(messages = []) {
   const stable = createMemoryStable({ messages });
@@ -108,7 +107,7 @@ test('a phone that returns after 60 days loads only the latest page', async () =
   await client.setOnline(false);
   buildMessageSeries(500).forEach((message) => stable.addRecord('messages', message));
 
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60 * DAY_MS);
+  shiftPhoneClock(60 * DAY_MS);
   await client.setOnline(true);
 
   const [oldestText] = await waitForTexts(client, 50);
@@ -119,7 +118,7 @@ test('a message is ordered by server time when the phone clock is a day behind',
   const { stable, client } = await startThread(buildMessageSeries(1, { createdAt: Date.now() - 1000 }));
   const reader = await startMemoryClient(stable, 'tom');
   await openChannel(reader);
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() - DAY_MS);
+  shiftPhoneClock(-DAY_MS);
 
   sendText(client, 'Reply');
 

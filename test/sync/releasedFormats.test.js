@@ -45,11 +45,17 @@ describe.each(readdirSync('test/fixtures'))('the data of release %s', (release) 
     );
   });
 
-  test('keeps the rejected edit, the chat draft and the appearance', () => {
+  test('keeps the rejected edit', () => {
     expect(client.select(selectRejections)).toMatchObject([
       { changes: [{ changedFields: { size: '18 in' } }] },
     ]);
+  });
+
+  test('keeps the chat draft', () => {
     expect(client.select(selectDraft, 'stable').text).toBe('Draft message');
+  });
+
+  test('keeps the appearance', () => {
     expect(client.select(selectAppearance)).toBe('dark');
   });
 

@@ -43,7 +43,16 @@ test('slow storage loses no queued edit', async () => {
   expect(client.select(selectQueuedCount)).toBe(1);
 });
 
-test('a corrupt queue is reported and never overwritten', async () => {
+test('a corrupt queue is reported', async () => {
+  const device = await createClosedClient();
+  device.services.storage.values.set(QUEUE_KEY, '{"formatVersion":1,"val');
+
+  const client = await launchClient(device);
+
+  expect(client.select(selectHasUnreadableQueue)).toBe(true);
+});
+
+test('a corrupt queue is never overwritten', async () => {
   const device = await createClosedClient();
   device.services.storage.values.set(QUEUE_KEY, '{"formatVersion":1,"val');
   const client = await launchClient(device);
@@ -52,7 +61,6 @@ test('a corrupt queue is reported and never overwritten', async () => {
   editBella(client, { colour: 'Bay' });
   await client.closeApp();
 
-  expect(client.select(selectHasUnreadableQueue)).toBe(true);
   expect(device.services.storage.values.get(QUEUE_KEY)).toBe('{"formatVersion":1,"val');
 });
 
@@ -97,18 +105,25 @@ test('an edit made while storage is full is stored once there is space', async (
   expect((await client.restartApp()).select(selectQueuedCount)).toBe(1);
 });
 
-test('a partition over the Android value limit is stored in values under 1 MB and read back whole', async () => {
+describe('a partition over the Android value limit', () => {
   const text = '🐴é'.repeat(1300);
-  const notes = Array.from({ length: 500 }, () => buildNote({ text }));
-  const client = await startMemoryClient(createMemoryStable({ notes }));
-  await client.setOnline(false);
+  let client;
 
-  const restartedClient = await client.restartApp();
+  beforeEach(async () => {
+    const notes = Array.from({ length: 500 }, () => buildNote({ text }));
+    const firstClient = await startMemoryClient(createMemoryStable({ notes }));
+    await firstClient.setOnline(false);
+    client = await firstClient.restartApp();
+    await client.waitForStable();
+  });
 
-  await restartedClient.waitForStable();
-  const byteCounts = [...client.services.storage.values.values()].map((value) => Buffer.byteLength(value));
-  expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
-  expect(restartedClient.select(selectRecords, 'notes').filter((note) => note.text === text)).toHaveLength(
-    500,
-  );
+  test('is stored in values under 1 MB', () => {
+    const byteCounts = [...client.services.storage.values.values()].map((value) => Buffer.byteLength(value));
+
+    expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+  });
+
+  test('is read back whole', () => {
+    expect(client.select(selectRecords, 'notes').filter((note) => note.text === text)).toHaveLength(500);
+  });
 });

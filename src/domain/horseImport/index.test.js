@@ -103,8 +103,11 @@ test('the answer for an unknown word sets the sex', () => {
   expect(parseSexes(['Male'], { 'sex:male': 'gelding' }).horses[0].sex).toBe('gelding');
 });
 
-test('a 14-digit microchip gets its leading zero back only after an answer', () => {
+test('a 14-digit microchip is not imported without an answer', () => {
   expect(parseCell('Chip', '40098100123456').horses).toEqual([]);
+});
+
+test('a 14-digit microchip gets its leading zero back after an answer', () => {
   expect(parseCell('Chip', '40098100123456', { microchipPrefix: '0' }).horses[0].microchip).toBe(
     '040098100123456',
   );

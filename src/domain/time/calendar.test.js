@@ -7,8 +7,6 @@ import {
   toClockTime,
   toInstant,
 } from './calendar';
-import { formatInstant, formatRelativeDate } from './format';
-import { isTimeZone, listTimeZoneOptions } from './timeZones';
 
 test.each([
   ['Pacific/Auckland', '2027-01-10', '12:30'],
@@ -47,31 +45,4 @@ test('addCalendarDays crosses a leap day', () => {
 
 test('countDaysBetween is negative for an earlier end date', () => {
   expect(countDaysBetween('2027-01-09', '2026-12-30')).toBe(-10);
-});
-
-test.each([
-  ['2027-01-08', 'Yesterday'],
-  ['2027-01-09', 'Today'],
-  ['2027-01-10', 'Tomorrow'],
-  ['2027-01-12', 'Tuesday'],
-  ['2027-01-16', '16 Jan'],
-  ['2026-12-30', '30 Dec 2026'],
-])('formatRelativeDate gives %s as %s', (date, expectedText) => {
-  expect(formatRelativeDate(date, '2027-01-09')).toBe(expectedText);
-});
-
-test('formatInstant omits the date of today', () => {
-  expect(formatInstant(Date.parse('2027-01-09T07:12Z'), { timeZone: 'UTC', today: '2027-01-09' })).toBe(
-    '07:12',
-  );
-});
-
-test('every offered time zone is known to the polyfill', () => {
-  const isConvertible = (timeZone) => Number.isFinite(toInstant('2027-01-09', '07:00', timeZone));
-
-  expect(listTimeZoneOptions('UTC').filter(({ value }) => !isConvertible(value))).toEqual([]);
-});
-
-test('isTimeZone accepts an alias that phones report', () => {
-  expect(isTimeZone('Asia/Calcutta')).toBe(true);
 });

@@ -1,4 +1,4 @@
-const { TestEnvironment } = require('jest-environment-node');
+const NodeEnvironment = require('./nodeEnvironment');
 
 const NODE_GLOBAL_NAMES = [
   'fetch',
@@ -13,7 +13,7 @@ const NODE_GLOBAL_NAMES = [
 ];
 
 /** Runs the app with the Node builds of its libraries, so that the Firebase SDK can reach the emulators. */
-module.exports = class AppEnvironment extends TestEnvironment {
+module.exports = class AppEnvironment extends NodeEnvironment {
   customExportConditions = ['node', 'require'];
 
   async setup() {

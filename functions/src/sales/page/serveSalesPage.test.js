@@ -9,16 +9,23 @@ jest.mock('./readSale', () => ({ readSale: async () => ({ stableId: 'hilltop' })
 jest.mock('../listingRecords', () => ({ readPublicMedia: async () => [{ kind: 'photo' }] }));
 jest.mock('firebase-functions/logger');
 
-test('with the S3 server down, a photo gets status 503 and the cause is logged', async () => {
+describe('with the S3 server down', () => {
   const storageError = new Error('ECONNREFUSED');
 
-  await serveSalesPage({
-    request: { method: 'GET', path: '/bella-1a2b/media/cover', get: () => undefined },
-    response: { set: () => {} },
-    objectStorage: { readObject: () => Promise.reject(storageError) },
-    publicBaseUrl: 'https://sales.example',
+  beforeAll(async () => {
+    await serveSalesPage({
+      request: { method: 'GET', path: '/bella-1a2b/media/cover', get: () => undefined },
+      response: { set: () => {} },
+      objectStorage: { readObject: () => Promise.reject(storageError) },
+      publicBaseUrl: 'https://sales.example',
+    });
   });
 
-  expect(sendMessage).toHaveBeenCalledWith(expect.anything(), expect.objectContaining({ status: 503 }));
-  expect(logError).toHaveBeenCalledWith('GET of path "/bella-1a2b/media/cover" failed', storageError);
+  test('a photo gets status 503', () => {
+    expect(sendMessage).toHaveBeenCalledWith(expect.anything(), expect.objectContaining({ status: 503 }));
+  });
+
+  test('the cause is logged', () => {
+    expect(logError).toHaveBeenCalledWith('GET of path "/bella-1a2b/media/cover" failed', storageError);
+  });
 });

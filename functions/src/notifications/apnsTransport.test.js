@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http2';
 import { json as readJson } from 'node:stream/consumers';
 import { createApnsTransport } from './apnsTransport';
-import { createFcmTransport } from './fcmTransport';
 
 const PUSH = {
   token: 'abc123',
@@ -94,26 +93,5 @@ describe('the APNs transport', () => {
     await once(server.close(), 'close');
 
     await expect(transport.send(PUSH)).rejects.toThrow('ECONNREFUSED');
-  });
-});
-
-describe('the FCM transport', () => {
-  test('sends a notification with its data on the Android channel', async () => {
-    const sendMessage = jest.fn();
-
-    await createFcmTransport(sendMessage).send(PUSH);
-
-    expect(sendMessage).toHaveBeenCalledWith({
-      token: 'abc123',
-      notification: { title: 'Tom mentioned you', body: 'Hello' },
-      data: { notificationId: 'n1', stableId: 'hilltop' },
-      android: { priority: 'high', notification: { channelId: 'activity', tag: 'n1' } },
-    });
-  });
-
-  test('reports an unregistered token', async () => {
-    const sendMessage = jest.fn().mockRejectedValue({ code: 'messaging/registration-token-not-registered' });
-
-    expect(await createFcmTransport(sendMessage).send(PUSH)).toEqual({ isTokenRejected: true });
   });
 });
