@@ -46,7 +46,10 @@ module.exports = [
   {
     files: ['src/**/*.{js,jsx}', 'functions/src/**/*.js', 'index.js'],
     ignores: TEST_FILES,
-    rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
   },
   {
     files: ['src/**/*.{js,jsx}'],

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createStyles } from '../../theme/theme';
-import { Column, IconTile, Row } from '../ui';
+import { IconTile } from './IconTile';
+import { Column, Row } from './Stack';
 
 /** One entry of a timeline: a circle on the axis, with `children` beside it. */
 export function TimelineItem({ icon, tone, isLast, children }) {
