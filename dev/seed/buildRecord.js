@@ -13,5 +13,5 @@ export function buildRecord(collection, fields) {
 }
 
 export function createRandomEmail() {
-  return `${createRandomId()}@test.example`;
+  return `${createRandomId().slice(0, 12)}@test.example`;
 }

@@ -225,6 +225,25 @@ describe('Task Edit', () => {
 
     expect(screen.getByText(/^Done by Dr Okafor/)).toBeOnTheScreen();
   });
+
+  test('the read-only view opens the profile of a shared horse', async () => {
+    await openBoard([buildTask({ assigneeId: 'okafor', horseIds: ['bella'] })], { userId: 'okafor' });
+    await pressControl(/^Muck out/);
+
+    await pressControl('Bella');
+
+    expect(await screen.findByRole('heading', { name: 'Bella' })).toBeOnTheScreen();
+  });
+
+  test('the read-only view counts an unshared horse without naming it', async () => {
+    await openBoard([buildTask({ assigneeId: 'okafor', horseIds: ['bella', 'casimir'] })], {
+      userId: 'okafor',
+    });
+
+    await pressControl(/^Muck out/);
+
+    expect(screen.getByText('1 horse not shared with you')).toBeOnTheScreen();
+  });
 });
 
 describe('a horse', () => {

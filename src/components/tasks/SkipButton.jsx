@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { toCalendarDate } from '../../domain/time/calendar';
 import { formatRelativeDate } from '../../domain/time/format';
 import { useCalendar } from '../../hooks/useClock';
 import { useToast } from '../../hooks/useToast';
 import { deleteTask, skipTask, updateTasks } from '../../store/tasks/thunks';
+import { SPACING } from '../../theme/tokens';
 import { Button } from '../ui';
 
 export function SkipButton({ task }) {
@@ -27,5 +29,16 @@ export function SkipButton({ task }) {
     }
   }
 
-  return <Button title="Skip" label={`Skip ${task.title}`} variant="plain" isCompact onPress={handlePress} />;
+  return (
+    <Button
+      title="Skip"
+      label={`Skip ${task.title}`}
+      variant="plain"
+      isCompact
+      style={styles.button}
+      onPress={handlePress}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ button: { marginLeft: SPACING.sm } });

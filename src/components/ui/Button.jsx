@@ -10,6 +10,7 @@ const COLOR_BY_VARIANT = {
   tonal: 'primary',
   plain: 'primary',
   danger: 'danger',
+  disabled: 'textMuted',
 };
 
 /**
@@ -30,7 +31,9 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = COLOR_BY_VARIANT[variant];
+  // The title of a disabled primary button can give the reason, so it keeps its contrast.
+  const appearance = isDisabled && variant === 'primary' ? 'disabled' : variant;
+  const color = COLOR_BY_VARIANT[appearance];
   return (
     <Touchable
       label={label}
@@ -41,7 +44,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         isFlexible && styles.flexible,
-        styles[variant],
+        styles[appearance],
         style,
       ]}
     >
@@ -62,7 +65,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, borderRadius: radii.full },
@@ -73,4 +76,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   tonal: { backgroundColor: colors.primaryMuted },
   plain: { paddingHorizontal: 0 },
   danger: { backgroundColor: colors.dangerMuted },
+  disabled: { opacity: 1, backgroundColor: colors.border },
 }));

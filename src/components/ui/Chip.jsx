@@ -55,7 +55,12 @@ export function ChipGroup({ children }) {
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: 260, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: 260,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.chip,

@@ -27,9 +27,11 @@ export function EmptyState({ title, message, icon, tone, isInline, children }) {
           {message}
         </Text>
       )}
-      <Column gap="sm" style={styles.actions}>
-        {children}
-      </Column>
+      {children && (
+        <Column gap="sm" style={styles.actions}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
   if (isInline) {

@@ -24,7 +24,12 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  raised: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  raised: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
   primary: { backgroundColor: colors.primary },
   badge: { position: 'absolute', top: -4, right: -4 },
 }));

@@ -13,6 +13,8 @@ export function ListRow({
   trailing,
   titleVariant = 'bodyStrong',
   titleColor,
+  titleLineCount = 2,
+  subtitleLineCount = 3,
   hasChevron = true,
   style,
   ...touchableProps
@@ -22,11 +24,11 @@ export function ListRow({
     <>
       {leading}
       <Column isFlexible>
-        <Text variant={titleVariant} color={titleColor} numberOfLines={2}>
+        <Text variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={3}>
+          <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

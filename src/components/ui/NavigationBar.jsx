@@ -54,7 +54,7 @@ export function NavigationBar({
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   cancel: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  bar: { minHeight: sizes.navigationBar, paddingHorizontal: spacing.lg },
+  bar: { minHeight: sizes.navigationBar, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   side: { minWidth: 56 },
   title: { flex: 1 },
 }));

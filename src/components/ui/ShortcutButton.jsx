@@ -30,6 +30,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     borderRadius: radii.full,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },

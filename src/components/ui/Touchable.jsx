@@ -8,7 +8,7 @@ export function Touchable({ role = 'button', label, isDisabled, onPress, style, 
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress && (() => onPress())}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [isDisabled && styles.disabled, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );

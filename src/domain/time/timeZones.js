@@ -25,8 +25,8 @@ function buildTimeZoneOption(timeZone) {
   };
 }
 
-/** Returns an option per canonical zone, plus `currentTimeZone`, which can be an alias. */
+/** Returns the option of `currentTimeZone`, which can be an alias, and then one per other canonical zone. */
 export function listTimeZoneOptions(currentTimeZone) {
-  const timeZones = new Set([currentTimeZone, 'UTC', ...zoneGroups.map(({ name }) => name)]);
-  return sortByKey([...timeZones].filter(isTimeZone).map(buildTimeZoneOption), ({ label }) => label);
+  const canonicalTimeZones = sortByKey(['UTC', ...zoneGroups.map(({ name }) => name)], formatTimeZone);
+  return [...new Set([currentTimeZone, ...canonicalTimeZones])].filter(isTimeZone).map(buildTimeZoneOption);
 }

@@ -10,3 +10,7 @@ test('every offered time zone is known to the polyfill', () => {
 test('isTimeZone accepts an alias that phones report', () => {
   expect(isTimeZone('Asia/Calcutta')).toBe(true);
 });
+
+test('listTimeZoneOptions lists the current time zone first', () => {
+  expect(listTimeZoneOptions('Europe/London')[0].value).toBe('Europe/London');
+});

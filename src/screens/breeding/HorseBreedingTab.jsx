@@ -13,7 +13,7 @@ import { selectIsStaff } from '../../store/session/selectors';
 import { CycleCard } from './CycleCard';
 import { EmbryoCard } from './EmbryoCard';
 
-function NewCycleButton({ horse }) {
+function NewCycleButton({ horse, variant }) {
   const navigation = useNavigation();
   const canStart = useSelector((state) => selectIsStaff(state) && !selectActiveCycle(state, horse.id));
   const isMare = horse.sex === 'mare';
@@ -23,7 +23,7 @@ function NewCycleButton({ horse }) {
       <Button
         title={isMare ? 'Start a cycle' : 'Start a cycle as sire'}
         icon="plus"
-        variant="tonal"
+        variant={variant}
         onPress={() => navigation.navigate('CycleEdit', { initialFields })}
       />
     )
@@ -74,7 +74,7 @@ export function HorseBreedingTab({ horseId }) {
   }
   return (
     <>
-      <NewCycleButton horse={horse} />
+      <NewCycleButton horse={horse} variant="tonal" />
       <PagedSection
         title={isMare ? 'Cycles' : 'Cycles sired'}
         records={cycles}

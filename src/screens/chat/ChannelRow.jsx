@@ -23,6 +23,7 @@ export const ChannelRow = memo(function ChannelRow({ channel }) {
       title={name}
       titleVariant="horseName"
       subtitle={preview}
+      subtitleLineCount={2}
       leading={
         horseId ? (
           <HorseThumbnail horseId={horseId} size={IMAGE_SIZE} />

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { OnlineFormScreen } from '../../components/sync/OnlineFormScreen';
-import { CardList, FormCard, TextField, ValueRow } from '../../components/ui';
+import { CardList, FormCard, PersonHeader, TextField, ValueRow } from '../../components/ui';
 import { profileFormSchema } from '../../domain/accounts/formSchema';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { updateProfile } from '../../store/accounts/thunks';
@@ -18,6 +18,7 @@ export function ProfileEditScreen({ navigation }) {
 
   return (
     <OnlineFormScreen title="Your profile" form={form} onSubmit={handleSubmit}>
+      <PersonHeader name={displayName} />
       <FormCard>
         <TextField
           name="displayName"

@@ -35,6 +35,7 @@ export function SettingsScreen() {
           <SettingsRow
             title={user.displayName}
             subtitle={user.email}
+            subtitleLineCount={1}
             label="Edit profile"
             titleVariant="horseName"
             leading={<Avatar name={user.displayName} size={56} />}

@@ -42,6 +42,7 @@ export function InvitationRow({ invitation }) {
     <>
       <ActionRow
         title={email}
+        titleLineCount={1}
         subtitle={joinDetails([ROLE_LABELS[role], hasMailFailed && 'email not sent', expiry])}
         leading={
           hasMailFailed ? (

@@ -63,14 +63,11 @@ export function MessageList({ ref, channel }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   newestButton: {
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.sm,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderColor: colors.textMuted,
   },
 }));

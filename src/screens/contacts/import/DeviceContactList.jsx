@@ -23,7 +23,8 @@ const DeviceContactRow = memo(function DeviceContactRow({ contact, isSaved, isSe
       aria-checked={isSelected}
       label={name}
       title={name}
-      subtitle={joinDetails([company, phone ?? email])}
+      subtitle={joinDetails([phone ?? email, company])}
+      subtitleLineCount={1}
       leading={<Avatar name={name} />}
       trailing={
         isSaved ? <Badge label="Saved" icon="check" tone="primary" /> : <CheckCircle isChecked={isSelected} />

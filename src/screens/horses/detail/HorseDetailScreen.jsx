@@ -101,6 +101,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   solidBar: { backgroundColor: colors.background },
   tabs: { pointerEvents: 'box-none' },
   titleBlock: {
+    gap: spacing.xs,
     marginTop: -radii.card,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,

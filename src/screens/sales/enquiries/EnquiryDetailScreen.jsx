@@ -12,10 +12,12 @@ import {
   ListRow,
   NavigationBar,
   PersonHeader,
+  Row,
   Screen,
   ScreenScrollView,
   Text,
   ValueRow,
+  WaveBackground,
 } from '../../../components/ui';
 import { isLiveRecord } from '../../../domain/records/records';
 import { formatListingPrice } from '../../../domain/sales/listings';
@@ -44,7 +46,10 @@ function EnquiryDetail({ enquiry }) {
   }
 
   return (
-    <Screen footer={<EnquiryFooter enquiry={enquiry} horseId={listing?.horseId} horseName={horseName} />}>
+    <Screen
+      background={<WaveBackground />}
+      footer={<EnquiryFooter enquiry={enquiry} horseId={listing?.horseId} horseName={horseName} />}
+    >
       <NavigationBar title="Enquiry" />
       <SyncBanner />
       <ScreenScrollView>
@@ -68,24 +73,28 @@ function EnquiryDetail({ enquiry }) {
             />
           )}
         </CardList>
-        <Button
-          title="Mark unread"
-          icon="email-outline"
-          variant="secondary"
-          onPress={() => dispatchAndGoBack(setEnquiryRead(enquiry.id, false))}
-        />
-        <ConfirmButton
-          title="Delete enquiry"
-          icon="trash-can-outline"
-          variant="danger"
-          dialog={{
-            title: 'Delete this enquiry?',
-            message: `The message and email address from ${enquiry.name} will be deleted.`,
-            confirmTitle: 'Delete',
-            isDestructive: true,
-          }}
-          onConfirm={() => dispatchAndGoBack(deleteEnquiry(enquiry))}
-        />
+        <Row gap="sm" isWrapping>
+          <Button
+            title="Mark unread"
+            icon="email-outline"
+            variant="secondary"
+            isFlexible
+            onPress={() => dispatchAndGoBack(setEnquiryRead(enquiry.id, false))}
+          />
+          <ConfirmButton
+            title="Delete enquiry"
+            icon="trash-can-outline"
+            variant="danger"
+            isFlexible
+            dialog={{
+              title: 'Delete this enquiry?',
+              message: `The message and email address from ${enquiry.name} will be deleted.`,
+              confirmTitle: 'Delete',
+              isDestructive: true,
+            }}
+            onConfirm={() => dispatchAndGoBack(deleteEnquiry(enquiry))}
+          />
+        </Row>
       </ScreenScrollView>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { Button, ScreenFooter } from '../../../components/ui';
+import { Button, Row, ScreenFooter } from '../../../components/ui';
 import { buildReplyUrl } from '../../../domain/sales/enquiries';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { selectHorse } from '../../../store/horses/selectors';
@@ -23,18 +23,22 @@ export function EnquiryFooter({ enquiry, horseId, horseName }) {
 
   return (
     <ScreenFooter>
-      <Button
-        title="Reply by email"
-        icon="reply-outline"
-        onPress={() => openUrl(buildReplyUrl(enquiry, horseName))}
-      />
-      <Button
-        title={isContact ? 'In your contacts' : 'Save as client'}
-        icon={isContact ? 'check' : 'account-plus-outline'}
-        variant="secondary"
-        isDisabled={isContact}
-        onPress={saveAsClient}
-      />
+      <Row gap="sm" isWrapping>
+        <Button
+          title={isContact ? 'In your contacts' : 'Save as client'}
+          icon={isContact ? 'check' : 'account-plus-outline'}
+          variant="secondary"
+          isFlexible
+          isDisabled={isContact}
+          onPress={saveAsClient}
+        />
+        <Button
+          title="Reply by email"
+          icon="reply-outline"
+          isFlexible
+          onPress={() => openUrl(buildReplyUrl(enquiry, horseName))}
+        />
+      </Row>
     </ScreenFooter>
   );
 }

@@ -6,7 +6,7 @@ export function PreviewFooter({ priceText, contactPhone }) {
   const showToast = useToast();
   return (
     <ScreenFooter>
-      <Row gap="sm" justify="flex-end" isWrapping>
+      <Row gap="sm" isWrapping>
         <Column style={styles.price}>
           <Text variant="caption" color="textMuted">
             Price
@@ -22,6 +22,7 @@ export function PreviewFooter({ priceText, contactPhone }) {
         )}
         <Button
           title="Send an enquiry"
+          isFlexible
           onPress={() => showToast({ message: 'Buyers send you their name, email and a message here.' })}
         />
       </Row>
@@ -29,4 +30,4 @@ export function PreviewFooter({ priceText, contactPhone }) {
   );
 }
 
-const styles = StyleSheet.create({ price: { flexGrow: 1 } });
+const styles = StyleSheet.create({ price: { flexGrow: 4 } });

@@ -1,7 +1,9 @@
 import { useSelector } from 'react-redux';
 import { HorseAlertLine } from '../../../components/horses/HorseAlertLine';
+import { LinkedHorses } from '../../../components/horses/LinkedHorses';
 import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { CategoryBadge } from '../../../components/tasks/CategoryBadge';
+import { CATEGORY_STYLES } from '../../../components/tasks/categoryStyles';
 import { useMoveTask } from '../../../components/tasks/useMoveTask';
 import { useTaskSummary } from '../../../components/tasks/useTaskSummary';
 import {
@@ -9,6 +11,8 @@ import {
   Button,
   Card,
   CardList,
+  Column,
+  IconTile,
   NavigationBar,
   Notice,
   Row,
@@ -19,16 +23,44 @@ import {
   Text,
   ValueRow,
 } from '../../../components/ui';
+import { getDueDate, getDueTime } from '../../../domain/tasks/dueDates';
 import { formatRecurrence } from '../../../domain/tasks/recurrence';
 import { TASK_STATUS_LABELS } from '../../../domain/tasks/schema';
-import { joinNames } from '../../../domain/text/format';
-import { useToday } from '../../../hooks/useClock';
-import { selectHorseName } from '../../../store/horses/selectors';
+import { formatCount, joinDetails, joinNames } from '../../../domain/text/format';
+import { formatRelativeDate } from '../../../domain/time/format';
+import { useCalendar } from '../../../hooks/useClock';
+import { selectHorse, selectHorseName } from '../../../store/horses/selectors';
 
-function selectHorseNames(state, horseIds) {
-  const names = horseIds.map((horseId) => selectHorseName(state, horseId)).filter(Boolean);
-  const unsharedCount = horseIds.length - names.length;
-  return joinNames(unsharedCount > 0 ? [...names, `${unsharedCount} not shared with you`] : names);
+/** Describes the horses of `horseIds` that have no profile to open: deleted ones by name, unshared ones by count. */
+function selectUnlinkedHorsesText(state, horseIds) {
+  const unlinkedIds = horseIds.filter((horseId) => !selectHorse(state, horseId));
+  const names = unlinkedIds.map((horseId) => selectHorseName(state, horseId)).filter(Boolean);
+  const unsharedCount = unlinkedIds.length - names.length;
+  return joinNames(
+    unsharedCount > 0 ? [...names, `${formatCount(unsharedCount, 'horse')} not shared with you`] : names,
+  );
+}
+
+function TaskHeading({ task, isOverdue }) {
+  return (
+    <Card>
+      <Column gap="sm">
+        <Row gap="md">
+          <IconTile {...CATEGORY_STYLES[task.category]} size={56} />
+          <Column gap="xs" isFlexible>
+            <Text variant="title" role="heading">
+              {task.title}
+            </Text>
+            <Row gap="sm" isWrapping>
+              <CategoryBadge category={task.category} />
+              {isOverdue && <Badge label="Overdue" tone="danger" />}
+            </Row>
+          </Column>
+        </Row>
+        <HorseAlertLine horseIds={task.horseIds} lineCount={6} />
+      </Column>
+    </Card>
+  );
 }
 
 function MoveFooter({ task }) {
@@ -50,14 +82,15 @@ function MoveFooter({ task }) {
 
 /** A task that the user may read, and perhaps move, but not edit. */
 export function TaskDetail({ task }) {
-  const today = useToday();
-  const { assigneeName, dueText, completionText, isOverdue, canMove } = useTaskSummary(task);
+  const { today, timeZone } = useCalendar();
+  const { assigneeName, completionText, isOverdue, canMove } = useTaskSummary(task);
+  const dueDate = getDueDate(task, timeZone);
   const values = {
     Status: completionText ?? TASK_STATUS_LABELS[task.status],
-    Horses: useSelector((state) => selectHorseNames(state, task.horseIds)),
     Assignee: assigneeName,
-    Due: dueText,
+    Due: dueDate && joinDetails([formatRelativeDate(dueDate, today), getDueTime(task, timeZone)]),
     Repeats: formatRecurrence(task, today),
+    For: useSelector((state) => selectUnlinkedHorsesText(state, task.horseIds)),
   };
 
   return (
@@ -65,14 +98,7 @@ export function TaskDetail({ task }) {
       <NavigationBar title="Task" />
       <SyncBanner />
       <ScreenScrollView>
-        <Text variant="title" role="heading">
-          {task.title}
-        </Text>
-        <Row gap="sm">
-          <CategoryBadge category={task.category} />
-          {isOverdue && <Badge label="Overdue" tone="danger" />}
-        </Row>
-        <HorseAlertLine horseIds={task.horseIds} lineCount={6} />
+        <TaskHeading task={task} isOverdue={isOverdue} />
         <CardList>
           {Object.entries(values)
             .filter(([, value]) => value)
@@ -87,6 +113,7 @@ export function TaskDetail({ task }) {
             </Card>
           </Section>
         )}
+        <LinkedHorses title="Horses" horseIds={task.horseIds} />
         {!canMove && (
           <Notice icon="lock-outline" message={`Only ${assigneeName} and the manager can move this task.`} />
         )}

@@ -79,10 +79,6 @@
     background: none;
   }
 
-  .offer .button {
-    flex-grow: 1;
-  }
-
   .price {
     width: 100%;
     font-size: 2.25rem;

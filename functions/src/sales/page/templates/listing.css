@@ -239,8 +239,12 @@ video {
   background: var(--surface);
 }
 
-.price {
+.offer .button {
   flex-grow: 1;
+}
+
+.price {
+  flex-grow: 4;
   font: 600 1.375rem/1.2 var(--serif);
 }
 
