@@ -1,9 +1,20 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { createStateStorage, PERSISTED_SLICE_NAMES } from './persistence/stateStorage';
 import { FORMAT_VERSION } from './persistence/valueStorage';
 import { reduceRoot } from './rootReducer';
 import { reportStorageResult, reportUnreadableQueue } from './slices/runtime';
+
+/** redux-persist writes on a timer, which Android suspends in the background. An edit cannot wait for it. */
+function flushOnQueueChange(store) {
+  let { mutationQueue } = store.getState();
+  store.subscribe(() => {
+    if (store.getState().mutationQueue !== mutationQueue) {
+      mutationQueue = store.getState().mutationQueue;
+      store.persistor.flush();
+    }
+  });
+}
 
 /**
  * Returns the Redux store, with its `persistor`. Thunks receive `services`, plus `stateStorage` and
@@ -32,13 +43,6 @@ export function createStore(services) {
   };
   const flushState = () => store.persistor.flush();
 
-  // redux-persist writes on a timer, which Android suspends in the background. An edit cannot wait for it.
-  const queueListener = createListenerMiddleware();
-  queueListener.startListening({
-    predicate: (_action, state, previousState) => state.mutationQueue !== previousState.mutationQueue,
-    effect: flushState,
-  });
-
   const store = configureStore({
     reducer: persistReducer(persistConfig, reduceRoot),
     middleware: (getDefaultMiddleware) =>
@@ -47,8 +51,9 @@ export function createStore(services) {
         // Both checks traverse the whole cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(queueListener.middleware),
+      }),
   });
   store.persistor = persistStore(store);
+  flushOnQueueChange(store);
   return store;
 }

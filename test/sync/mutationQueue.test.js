@@ -89,6 +89,18 @@ test('a retry after a lost reply applies the edit once', async () => {
   expect(stable.getRecord('horses', 'bella').version).toBe(2);
 });
 
+test('an edit whose reply was lost does not hide a later edit by someone else', async () => {
+  client.services.database.lostReplyCount = Infinity;
+  editBella(client, { name: 'Bella Donna' });
+  await client.setOnline(true);
+  await client.waitForState((state) => selectHorse(state, 'bella').version === 2);
+
+  stable.updateRecord('horses', 'bella', { name: 'Bella II' });
+  await client.waitForState((state) => selectHorse(state, 'bella').version === 3);
+
+  expect(client.select(selectHorse, 'bella').name).toBe('Bella II');
+});
+
 test('an edit to the value that someone else already set is dropped without a prompt', async () => {
   editBella(client, { colour: 'Bay' });
   stable.updateRecord('horses', 'bella', { colour: 'Bay' });

@@ -6,6 +6,7 @@ import {
   selectQueuedCount,
 } from '../../src/store/mutations/selectors';
 import { selectRecords } from '../../src/store/records/selectors';
+import { pruneRecords } from '../../src/store/records/thunks';
 import { launchClient, startMemoryClient } from '../support/client';
 import { buildHorse, buildNote } from '../support/factories';
 import { editBella } from '../support/horseEdits';
@@ -90,6 +91,16 @@ test('a corrupt partition is loaded again from the server', async () => {
 
   await client.waitForStable();
   expect(client.select(selectRecords, 'notes')).toHaveLength(2);
+});
+
+test('a partition without records is removed from storage', async () => {
+  const client = await launchClient(await createClosedClient());
+
+  client.dispatch(pruneRecords('horses', () => false));
+  await client.store.persistor.flush();
+
+  const keys = await client.services.storage.getAllKeys();
+  expect(keys.filter((key) => key.includes('/records/horses/'))).toEqual([]);
 });
 
 test('an edit made while storage is full is stored once there is space', async () => {

@@ -3,12 +3,12 @@ import { sortTasks } from './ordering';
 import { isOpenTask } from './schema';
 
 /**
- * Returns the ordered `columns` by status, and `nextUpTasks`: those of `laterTasks` that follow a task of
- * the period, so that completing a recurring task shows its next instance at once.
+ * Splits `periodTasks`, which are in board order, into `columns` by status. `nextUpTasks` are those of `laterTasks`
+ * that follow a task of the period, so that completing a recurring task shows its next instance at once.
  */
 export function buildBoard({ periodTasks, laterTasks, filters }) {
   const tasks = filterTasks(periodTasks, filters);
-  const getColumn = (status) => sortTasks(tasks.filter((task) => task.status === status));
+  const getColumn = (status) => tasks.filter((task) => task.status === status);
   const nextTaskIds = new Set(periodTasks.map(({ nextTaskId }) => nextTaskId));
   return {
     columns: { todo: getColumn('todo'), inProgress: getColumn('inProgress'), done: getColumn('done') },

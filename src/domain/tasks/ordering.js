@@ -4,10 +4,12 @@ import { compareKeys } from '../text/search';
 const SORT_INDEX_STEP = 128;
 const MIN_RESPACED_GAP = 1;
 
+export function compareTasks(first, second) {
+  return first.sortIndex - second.sortIndex || compareKeys(first.id, second.id);
+}
+
 export function sortTasks(tasks) {
-  return [...tasks].sort(
-    (first, second) => first.sortIndex - second.sortIndex || compareKeys(first.id, second.id),
-  );
+  return [...tasks].sort(compareTasks);
 }
 
 /**

@@ -25,20 +25,18 @@ export async function readCache(valueStorage, { userId, stableId }) {
 }
 
 function listChangedKeys(previous, next) {
-  const changedKeys = Object.keys(next).filter((key) => next[key] !== previous[key]);
-  const removedKeys = Object.keys(previous).filter((key) => next[key] === undefined);
-  return [...changedKeys, ...removedKeys];
+  return Object.keys(next).filter((key) => next[key] !== previous[key]);
 }
 
-/** Returns the writes `{ kind, key, value }` that turn the stored `previousCache` into `cache`. */
+/** Returns the writes `{ kind, key, value }` from `previousCache` to `cache`. An empty partition is removed. */
 export function listCacheWrites(previousCache, cache) {
   const prefix = getPartitionsPrefix(cache);
   const writes = listChangedKeys(previousCache.collections, cache.collections).flatMap((collection) => {
-    const partitions = cache.collections[collection] ?? {};
+    const partitions = cache.collections[collection];
     return listChangedKeys(previousCache.collections[collection] ?? {}, partitions).map((partitionKey) => ({
       kind: 'partition',
       key: `${prefix}${collection}/${partitionKey}`,
-      value: partitions[partitionKey],
+      value: Object.keys(partitions[partitionKey]).length > 0 ? partitions[partitionKey] : undefined,
     }));
   });
   if (cache.cursors !== previousCache.cursors) {

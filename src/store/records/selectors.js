@@ -2,7 +2,8 @@
 // until a record in it changes, so an edit renders only its own row.
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { groupByKey } from '../../domain/arrays';
+import { concatLists, groupByKey } from '../../domain/arrays';
+import { memoizeByObject } from '../../domain/memoize';
 import { applyChange, getIntendedRecord } from '../../domain/records/changes';
 import { COLLECTIONS } from '../../domain/records/collections';
 import { getPartitionKey } from '../../domain/records/partitions';
@@ -16,13 +17,28 @@ const getChangePartitionKey = weakMapMemoize((change) =>
   getPartitionKey(change.collection, getIntendedRecord(change)),
 );
 
-/** Returns the selector of the queued changes of `collection`, as a Map by partition key. */
+function selectConfirmedPartitions(state, collection) {
+  return state.records.collections[collection] ?? EMPTY_MAP;
+}
+
+/** A listener can deliver the result of `change` before the reply to its commit arrives. */
+function isChangeConfirmed(change, mutationId, partitions) {
+  return partitions[getChangePartitionKey(change)]?.[change.id]?.mutationIds.includes(mutationId);
+}
+
+/** Returns the selector of the unconfirmed changes of `collection`, as a Map by partition key. */
 const getChangesSelector = weakMapMemoize((collection) => {
   const groupChanges = lruMemoize((changes) => groupByKey(changes, getChangePartitionKey), shallowEqual);
-  return createSelector([selectStableMutations], (mutations) =>
-    groupChanges(
-      mutations.flatMap(({ changes }) => changes).filter((change) => change.collection === collection),
-    ),
+  return createSelector(
+    [selectStableMutations, (state) => selectConfirmedPartitions(state, collection)],
+    (mutations, partitions) =>
+      groupChanges(
+        mutations.flatMap(({ id, changes }) =>
+          changes.filter(
+            (change) => change.collection === collection && !isChangeConfirmed(change, id, partitions),
+          ),
+        ),
+      ),
   );
 });
 
@@ -48,18 +64,12 @@ const overlayAllPartitions = weakMapMemoize((partitions, changesByPartition) => 
   return [...partitionKeys].map((key) => overlayPartition(partitions, changesByPartition, key));
 });
 
-const listLiveRecords = weakMapMemoize((partition) => {
+const listLiveRecords = memoizeByObject((partition) => {
   const records = Object.values(partition).filter(isLiveRecord);
   return records.length > 0 ? records : EMPTY_LIST;
 });
 
-const flattenPartitions = weakMapMemoize((partitions) =>
-  [].concat(...partitions.map((partition) => listLiveRecords(partition))),
-);
-
-function selectConfirmedPartitions(state, collection) {
-  return state.records.collections[collection] ?? EMPTY_MAP;
-}
+const flattenPartitions = weakMapMemoize((partitions) => concatLists(partitions.map(listLiveRecords)));
 
 function selectPartition(state, collection, partitionKey) {
   const changesByPartition = getChangesSelector(collection)(state);
@@ -81,9 +91,7 @@ export function selectPartitionRecords(state, collection, partitionKey) {
   return listLiveRecords(selectPartition(state, collection, partitionKey));
 }
 
-const listRecordsOfPartitions = weakMapMemoize((partitions) =>
-  partitions.map((partition) => listLiveRecords(partition)),
-);
+const listRecordsOfPartitions = weakMapMemoize((partitions) => partitions.map(listLiveRecords));
 
 /** Returns one list of live records per partition, for a selector that memoises its work per partition. */
 export function selectRecordsByPartition(state, collection) {

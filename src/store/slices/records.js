@@ -31,14 +31,7 @@ function replacePartitions(state, collection, partitionEntries) {
   if (partitionEntries.length === 0) {
     return state;
   }
-  const partitions = { ...state.collections[collection] };
-  for (const [partitionKey, partition] of partitionEntries) {
-    if (Object.keys(partition).length > 0) {
-      partitions[partitionKey] = partition;
-    } else {
-      delete partitions[partitionKey];
-    }
-  }
+  const partitions = { ...state.collections[collection], ...Object.fromEntries(partitionEntries) };
   return { ...state, collections: { ...state.collections, [collection]: partitions } };
 }
 

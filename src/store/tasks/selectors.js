@@ -1,8 +1,9 @@
 // Tasks are filtered per cache partition, so a move tests only the tasks that share a partition with it.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { groupByKey, sortByKey } from '../../domain/arrays';
+import { concatLists, createSorter, groupByKey, sortByKey } from '../../domain/arrays';
 import { buildBoard, getTaskProgress, isPlannedVisit, sortOpenTasksFirst } from '../../domain/tasks/board';
 import { createPeriodPredicate, filterTasks } from '../../domain/tasks/filters';
+import { compareTasks } from '../../domain/tasks/ordering';
 import { addCalendarDays, getDayBounds } from '../../domain/time/calendar';
 import { selectRecord, selectRecordsByPartition } from '../records/selectors';
 import { selectTimeZone, selectUserId } from '../session/selectors';
@@ -10,7 +11,7 @@ import { selectTimeZone, selectUserId } from '../session/selectors';
 const filterPartition = weakMapMemoize((tasks, predicate) => tasks.filter(predicate));
 
 const filterPartitions = weakMapMemoize((partitions, predicate) =>
-  partitions.flatMap((tasks) => filterPartition(tasks, predicate)),
+  concatLists(partitions.map((tasks) => filterPartition(tasks, predicate))),
 );
 
 /** The result is memoised on the identity of `predicate`. */
@@ -18,6 +19,7 @@ function selectMatchingTasks(state, predicate) {
   return filterPartitions(selectRecordsByPartition(state, 'tasks'), predicate);
 }
 
+const sortPeriodTasks = createSorter(compareTasks);
 const getPeriodPredicate = weakMapMemoize(createPeriodPredicate);
 const getStatusPredicate = weakMapMemoize((status) => (task) => task.status === status);
 const getHorsePredicate = weakMapMemoize((horseId) => (task) => task.horseIds.includes(horseId));
@@ -53,7 +55,8 @@ export const selectTaskBoard = createSelector(
     (state, today, filters) => selectLaterTasks(state, today, filters.period),
     (_state, _today, filters) => filters,
   ],
-  (periodTasks, laterTasks, filters) => buildBoard({ periodTasks, laterTasks, filters }),
+  (periodTasks, laterTasks, filters) =>
+    buildBoard({ periodTasks: sortPeriodTasks(periodTasks), laterTasks, filters }),
 );
 
 /** Takes `(state, today)` and returns the user's tasks of the day, open ones first. */
