@@ -39,7 +39,7 @@
     grid-area: gallery;
   }
 
-  .stage {
+  .main-photo {
     border-radius: 18px;
   }
 
@@ -57,7 +57,7 @@
     padding: 16px 0 0;
   }
 
-  .breeding {
+  .short-pedigree {
     margin-top: 4px;
     font-size: 1.25rem;
   }

@@ -14,7 +14,7 @@
   font: 600 1.5rem/1.2 var(--serif);
 }
 
-.stage {
+.main-photo {
   position: relative;
   display: block;
   aspect-ratio: 3 / 2;
@@ -23,23 +23,23 @@
   cursor: zoom-in;
 }
 
-.stage img {
+.main-photo img {
   position: absolute;
   width: 100%;
   height: 100%;
   object-fit: cover;
 }
 
-.stage .backdrop {
+.main-photo .backdrop {
   display: none;
 }
 
 /* Cropping an upright photo would cut off the horse's head or legs. */
-.stage.portrait img {
+.main-photo.portrait img {
   object-fit: contain;
 }
 
-.stage.portrait .backdrop {
+.main-photo.portrait .backdrop {
   display: block;
   object-fit: cover;
   filter: blur(28px) brightness(0.8);
@@ -106,7 +106,7 @@
   padding: 12px var(--gutter) 0;
 }
 
-.breeding {
+.short-pedigree {
   color: var(--text-muted);
   font-size: 1.0625rem;
 }
